@@ -1,0 +1,74 @@
+"""A local SMTP server that keeps received emails in memory."""
+
+import asyncio
+import email
+import email.policy
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass, field
+from email.message import EmailMessage
+
+from aiosmtpd.smtp import SMTP, Envelope, Session
+
+from stumpup.settings import SmtpSettings
+
+
+@dataclass(frozen=True)
+class RecordedEmail:
+    to: str
+    subject: str
+    text: str
+    html: str
+    message_id: str
+
+
+def _get_body_text(message: EmailMessage, subtype: str) -> str:
+    body = message.get_body(preferencelist=(subtype,))
+    return str(body.get_content()) if body else ""
+
+
+@dataclass
+class Mailbox:
+    """An aiosmtpd handler. If `refusal` is an SMTP reply, every recipient gets that reply."""
+
+    emails: list[RecordedEmail] = field(default_factory=list)
+    refusal: str | None = None
+
+    async def handle_RCPT(  # noqa: N802 (aiosmtpd's hook name)
+        self, server: SMTP, session: Session, envelope: Envelope, address: str, options: list[str]
+    ) -> str:
+        if self.refusal:
+            return self.refusal
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
+
+    async def handle_DATA(  # noqa: N802 (aiosmtpd's hook name)
+        self, server: SMTP, session: Session, envelope: Envelope
+    ) -> str:
+        content = envelope.original_content or b""
+        message = email.message_from_bytes(content, policy=email.policy.default)
+        self.emails.append(
+            RecordedEmail(
+                to=envelope.rcpt_tos[0],
+                subject=str(message["Subject"]),
+                text=_get_body_text(message, "plain"),
+                html=_get_body_text(message, "html"),
+                message_id=str(message["Message-ID"]),
+            )
+        )
+        return "250 OK"
+
+
+@asynccontextmanager
+async def run_smtp_sink(mailbox: Mailbox, port: int = 0) -> AsyncIterator[SmtpSettings]:
+    """Listen on `port` (0 selects a free one), and yield the settings that reach the sink."""
+    server = await asyncio.get_running_loop().create_server(
+        lambda: SMTP(mailbox, hostname="localhost", enable_SMTPUTF8=True), "127.0.0.1", port
+    )
+    async with server:
+        yield SmtpSettings(
+            host="127.0.0.1",
+            port=server.sockets[0].getsockname()[1],
+            security="none",
+            from_address="hello@stumpup.example",
+        )

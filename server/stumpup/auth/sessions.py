@@ -1,0 +1,67 @@
+"""Session tokens: random, stored hashed, and expired after 90 days without use."""
+
+import hashlib
+import secrets
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from fastapi_users import BaseUserManager
+from fastapi_users.authentication import Strategy
+from sqlmodel import col, delete, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from stumpup.auth.models import AuthSession
+from stumpup.events.publishing import publish_access_change
+from stumpup.users.models import User
+
+SESSION_IDLE_TIMEOUT = timedelta(days=90)
+# `last_used_at` is rewritten at most this often, so that a read request stays read-only.
+LAST_USED_RESOLUTION = timedelta(hours=1)
+
+
+def hash_session_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+@dataclass
+class SessionStrategy(Strategy[User, UUID]):
+    db_session: AsyncSession
+    now: datetime
+
+    async def read_token(
+        self, token: str | None, user_manager: BaseUserManager[User, UUID] | None = None
+    ) -> User | None:
+        if token is None:
+            return None
+        matches_token = col(AuthSession.token_hash) == hash_session_token(token)
+        result = await self.db_session.exec(
+            select(User, AuthSession.last_used_at)
+            .join(AuthSession)
+            .where(matches_token, AuthSession.last_used_at > self.now - SESSION_IDLE_TIMEOUT)
+        )
+        row = result.first()
+        if row is None:
+            return None
+        user, last_used_at = row
+        if self.now - last_used_at >= LAST_USED_RESOLUTION:
+            await self.db_session.exec(
+                update(AuthSession).where(matches_token).values(last_used_at=self.now)
+            )
+            await self.db_session.commit()
+        return user
+
+    async def write_token(self, user: User) -> str:
+        token = secrets.token_urlsafe(32)
+        self.db_session.add(
+            AuthSession(
+                token_hash=hash_session_token(token), user_id=user.id, last_used_at=self.now
+            )
+        )
+        return token
+
+    async def destroy_token(self, token: str, user: User) -> None:
+        await self.db_session.exec(
+            delete(AuthSession).where(col(AuthSession.token_hash) == hash_session_token(token))
+        )
+        await publish_access_change(self.db_session, [user.id])

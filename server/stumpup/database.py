@@ -1,0 +1,48 @@
+"""The PostgreSQL engine, and what all table models share."""
+
+from enum import StrEnum
+from typing import Any
+
+from sqlalchemy import BigInteger, Column, Enum, Identity, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel import SQLModel
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+SQLModel.metadata.naming_convention = {
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_name)s",
+    "pk": "pk_%(table_name)s",
+}
+
+
+def create_engine(database_url: str) -> AsyncEngine:
+    # hide_parameters keeps tokens and bank details out of logged SQL errors.
+    return create_async_engine(
+        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        pool_size=10,
+        max_overflow=10,
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+def build_enum_column(enum_class: type[StrEnum], *, nullable: bool = False) -> Column[Any]:
+    """Return a VARCHAR column that stores the values of `enum_class`, not its member names."""
+    column_type = Enum(
+        enum_class,
+        native_enum=False,
+        length=32,
+        values_callable=lambda members: [member.value for member in members],
+    )
+    return Column(column_type, nullable=nullable)
+
+
+def build_identity_column() -> Column[int]:
+    """Return an increasing primary key, which orders rows that share a timestamp."""
+    return Column(BigInteger, Identity(), primary_key=True)

@@ -1,0 +1,34 @@
+"""Formats amounts and times for messages, pages and exports."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+LOCAL_TIME_ZONE = ZoneInfo("Europe/London")
+
+
+def format_pence(amount_pence: int) -> str:
+    """Return `amount_pence` as `£1,234.50`."""
+    pounds, pence = divmod(amount_pence, 100)
+    return f"£{pounds:,}.{pence:02}"
+
+
+def format_decimal_pounds(amount_pence: int) -> str:
+    """Return `amount_pence` as `1234.50`."""
+    pounds, pence = divmod(amount_pence, 100)
+    return f"{pounds}.{pence:02}"
+
+
+def format_date(value: datetime) -> str:
+    """Return `value` in Europe/London as `Thu 14 Jan`."""
+    local_time = value.astimezone(LOCAL_TIME_ZONE)
+    return f"{local_time:%a} {local_time.day} {local_time:%b}"
+
+
+def format_time(value: datetime) -> str:
+    """Return `value` in Europe/London as `19:00`."""
+    return f"{value.astimezone(LOCAL_TIME_ZONE):%H:%M}"
+
+
+def format_date_time(value: datetime) -> str:
+    """Return `value` in Europe/London as `Thu 14 Jan, 19:00`."""
+    return f"{format_date(value)}, {format_time(value)}"

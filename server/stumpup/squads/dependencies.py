@@ -1,0 +1,72 @@
+"""Authorises the routes under /squads/{squad_id}."""
+
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from sqlalchemy import ColumnElement
+from sqlmodel import and_, col, select
+
+from stumpup.auth.dependencies import CurrentUserDep
+from stumpup.dependencies import DbSessionDep
+from stumpup.errors import ForbiddenError, NotFoundError
+from stumpup.squads.models import Membership, Role, Squad
+
+
+@dataclass(frozen=True)
+class SquadAccess:
+    """A squad, and the caller's active membership of it."""
+
+    squad: Squad
+    membership: Membership
+
+    @property
+    def role(self) -> Role:
+        return self.squad.get_role(self.membership.user_id)
+
+
+def match_active_membership(user_id: UUID) -> ColumnElement[bool]:
+    """Return the condition that joins `Squad` to the active membership of `user_id`."""
+    return and_(
+        Membership.squad_id == Squad.id,
+        Membership.user_id == user_id,
+        col(Membership.removed_at).is_(None),
+    )
+
+
+def require_membership(squad: Squad, membership: Membership | None) -> Membership:
+    if membership is None:
+        raise ForbiddenError(f"caller is not a member of squad_id={squad.id}")
+    return membership
+
+
+def require_organiser(squad: Squad, user_id: UUID) -> None:
+    if squad.organiser_id != user_id:
+        raise ForbiddenError(f"user_id={user_id} is not the organiser of squad_id={squad.id}")
+
+
+async def authorise_squad_member(
+    squad_id: UUID, user: CurrentUserDep, db_session: DbSessionDep
+) -> SquadAccess:
+    result = await db_session.exec(
+        select(Squad, Membership)
+        .outerjoin(Membership, match_active_membership(user.id))
+        .where(Squad.id == squad_id)
+    )
+    row = result.first()
+    if row is None:
+        raise NotFoundError(f"squad_id={squad_id} does not exist")
+    squad, membership = row
+    return SquadAccess(squad, require_membership(squad, membership))
+
+
+MemberSquadDep = Annotated[SquadAccess, Depends(authorise_squad_member)]
+
+
+async def authorise_squad_organiser(access: MemberSquadDep) -> SquadAccess:
+    require_organiser(access.squad, access.membership.user_id)
+    return access
+
+
+OrganiserSquadDep = Annotated[SquadAccess, Depends(authorise_squad_organiser)]
