@@ -32,3 +32,12 @@ def format_time(value: datetime) -> str:
 def format_date_time(value: datetime) -> str:
     """Return `value` in Europe/London as `Thu 14 Jan, 19:00`."""
     return f"{format_date(value)}, {format_time(value)}"
+
+
+def format_fee(fee_pence: int) -> str:
+    """Return `fee_pence` as `£5.00`, or `Free` if it is 0."""
+    return format_pence(fee_pence) if fee_pence else "Free"
+
+
+def get_first_name(display_name: str) -> str:
+    return display_name.partition(" ")[0]
