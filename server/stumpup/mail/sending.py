@@ -1,7 +1,7 @@
 """Sends email over SMTP."""
 
+import asyncio
 from dataclasses import dataclass
-from email.header import Header
 from email.message import EmailMessage
 from email.policy import SMTP
 from email.utils import formataddr, formatdate, make_msgid
@@ -36,8 +36,8 @@ def _build_message(
     message = EmailMessage(SMTP.clone(cte_type="7bit"))
     message["From"] = formataddr((SENDER_NAME, from_address))
     message["To"] = recipient
-    # Assignment decodes RFC 2047 words, which would let a squad name add a line break.
-    message["Subject"] = Header(content.subject, "utf-8").encode(maxlinelen=0)
+    # "=?" starts an RFC 2047 encoded word, with which a squad name could add a header line.
+    message["Subject"] = content.subject.replace("=?", "=\N{WORD JOINER}?")
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = message_id or make_msgid(domain=from_address.rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"
@@ -62,25 +62,26 @@ async def send_email(
 ) -> None:
     """Send `content` to `recipient`, or raise `EmailRefusedError` or `MailUnavailableError`.
 
-    `message_id` has the form `<id@domain>`. `timeout_seconds` applies to each SMTP command.
+    `message_id` has the form `<id@domain>`.
     """
+    password = smtp_settings.password
     try:
-        await aiosmtplib.send(
-            _build_message(smtp_settings.from_address, recipient, content, message_id),
-            recipients=[recipient],
-            hostname=smtp_settings.host,
-            port=smtp_settings.port,
-            username=smtp_settings.username,
-            password=smtp_settings.password.get_secret_value() if smtp_settings.password else None,
-            use_tls=smtp_settings.security == "tls",
-            start_tls=smtp_settings.security == "starttls",
-            timeout=timeout_seconds,
-        )
+        async with asyncio.timeout(timeout_seconds):
+            await aiosmtplib.send(
+                _build_message(smtp_settings.from_address, recipient, content, message_id),
+                recipients=[recipient],
+                hostname=smtp_settings.host,
+                port=smtp_settings.port,
+                username=smtp_settings.username,
+                password=password.get_secret_value() if password else None,
+                use_tls=smtp_settings.security == "tls",
+                start_tls=smtp_settings.security == "starttls",
+            )
     except aiosmtplib.SMTPRecipientsRefused as error:
         raise _build_reply_error(error.recipients[0].code) from error
     except aiosmtplib.SMTPDataError as error:
         raise _build_reply_error(error.code) from error
     except (aiosmtplib.SMTPException, OSError) as error:
         raise MailUnavailableError(
-            f"SMTP session with host={smtp_settings.host} failed: {error}"
+            f"SMTP session with host={smtp_settings.host} failed: {error!r}"
         ) from error
