@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlmodel import Field, SQLModel
 
 from stumpup.database import build_enum_column, build_identity_column
+from stumpup.notifications.models import Channel, FailureReason
 
 
 class ReminderKind(StrEnum):
@@ -19,13 +20,27 @@ class ReminderOutcome(StrEnum):
 
 
 class Reminder(SQLModel, table=True):
+    """One row of the reminder log."""
+
     __tablename__ = "reminders"
 
     id: int | None = Field(default=None, sa_column=build_identity_column())
     attendee_id: UUID = Field(foreign_key="attendees.id", ondelete="CASCADE", index=True)
     kind: ReminderKind = Field(sa_column=build_enum_column(ReminderKind))
+    # The due time in hours from kick-off; null for a manual reminder.
+    offset_hours: int | None = None
     # Null while delivery is in progress.
     outcome: ReminderOutcome | None = Field(
         default=None, sa_column=build_enum_column(ReminderOutcome, nullable=True)
     )
+    channel: Channel | None = Field(
+        default=None, sa_column=build_enum_column(Channel, nullable=True)
+    )
+    failure_reason: FailureReason | None = Field(
+        default=None, sa_column=build_enum_column(FailureReason, nullable=True)
+    )
+    # `Attendee.last_reminded_at` as the guard found it, which a failed delivery restores.
+    previous_reminded_at: datetime | None = None
+    created_at: datetime
+    # Equals `created_at` unless the outcome is sent.
     sent_at: datetime
