@@ -1,10 +1,12 @@
 """Reads attendee rows together with the amounts derived from their fixture."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam
-from sqlmodel import col, select
+from sqlalchemy import ColumnElement, bindparam
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from stumpup.fixtures.models import Fixture
 from stumpup.ledger.expressions import OWED_PENCE, REFUND_DUE_PENCE
@@ -12,7 +14,7 @@ from stumpup.ledger.models import Attendee
 from stumpup.ledger.schemas import AttendeeResponse
 
 # The fields of `AttendeeResponse`, for `Attendee` joined to `Fixture`.
-ATTENDEE_RESPONSE_COLUMNS = (
+ATTENDEE_RESPONSE_COLUMNS: tuple[ColumnElement[Any], ...] = (
     col(Attendee.id).label("id"),
     col(Attendee.availability).label("availability"),
     col(Attendee.payment).label("payment"),
@@ -26,7 +28,7 @@ ATTENDEE_RESPONSE_COLUMNS = (
 )
 
 ATTENDEE_RESPONSE_STATEMENT = (
-    select(*ATTENDEE_RESPONSE_COLUMNS)
+    Select[*tuple[object, ...]](*ATTENDEE_RESPONSE_COLUMNS)
     .join_from(Attendee, Fixture)
     .where(col(Attendee.id) == bindparam("attendee_id"))
 )

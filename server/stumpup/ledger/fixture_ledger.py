@@ -1,0 +1,79 @@
+"""The organiser's ledger of one fixture, read in one query."""
+
+from datetime import datetime
+
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from stumpup.fixtures.models import Fixture
+from stumpup.ledger.expressions import (
+    ATTENDEE_NAME,
+    CHARGE_PENCE,
+    IS_GUEST,
+    IS_LISTED,
+    LEDGER_ORDER,
+    PAID_PENCE,
+)
+from stumpup.ledger.models import Attendee
+from stumpup.ledger.queries import ATTENDEE_RESPONSE_COLUMNS
+from stumpup.ledger.references import REFERENCE_SUFFIX, build_optional_reference
+from stumpup.ledger.schemas import LedgerAttendeeResponse, LedgerResponse, LedgerTotalsResponse
+from stumpup.pages.urls import build_guest_url
+from stumpup.reminders.eligibility import CAN_BE_REMINDED, build_reminder_kind_expression
+from stumpup.reminders.guard import get_guard_expiry
+from stumpup.squads.models import Membership, PaymentDetails, Squad
+
+LEDGER_COLUMNS = (
+    *ATTENDEE_RESPONSE_COLUMNS,
+    col(Membership.user_id),
+    ATTENDEE_NAME.label("name"),
+    IS_GUEST.label("is_guest"),
+    CAN_BE_REMINDED.label("can_be_reminded"),
+    col(PaymentDetails.reference_hint),
+    REFERENCE_SUFFIX.label("reference_suffix"),
+    CHARGE_PENCE.label("charge_pence"),
+    PAID_PENCE.label("paid_pence"),
+)
+
+
+async def get_ledger(
+    db_session: AsyncSession, fixture: Fixture, public_base_url: str, now: datetime
+) -> LedgerResponse:
+    reminder_kind = build_reminder_kind_expression(now).label("reminder_kind")
+    result = await db_session.exec(
+        Select[*tuple[object, ...]](*LEDGER_COLUMNS, reminder_kind)
+        .join_from(Attendee, Fixture)
+        .join_from(Fixture, Squad)
+        .outerjoin_from(Squad, PaymentDetails)
+        .outerjoin_from(Attendee, Membership)
+        .where(Attendee.fixture_id == fixture.id, IS_LISTED)
+        .order_by(*LEDGER_ORDER)
+    )
+    rows = result.mappings().all()
+    collected_pence = sum(row["paid_pence"] for row in rows)
+    expected_pence = sum(row["charge_pence"] for row in rows)
+    return LedgerResponse(
+        totals=LedgerTotalsResponse(
+            collected_pence=collected_pence,
+            expected_pence=expected_pence,
+            outstanding_pence=max(0, expected_pence - collected_pence),
+        ),
+        guest_url=build_guest_url(public_base_url, fixture.guest_token),
+        next_reminder_at=fixture.next_reminder_at,
+        attendees=[
+            LedgerAttendeeResponse(
+                **row,
+                reference=build_optional_reference(row["reference_hint"], row["reference_suffix"]),
+                reminder_available_at=_get_active_guard_expiry(row["last_reminded_at"], now),
+            )
+            for row in rows
+        ],
+    )
+
+
+def _get_active_guard_expiry(last_reminded_at: datetime | None, now: datetime) -> datetime | None:
+    if last_reminded_at is None:
+        return None
+    guard_expiry = get_guard_expiry(last_reminded_at)
+    return guard_expiry if now < guard_expiry else None
