@@ -11,6 +11,8 @@ from sqlmodel import and_, col, select
 from stumpup.auth.dependencies import CurrentUserDep
 from stumpup.dependencies import DbSessionDep
 from stumpup.errors import ForbiddenError, NotFoundError
+from stumpup.squads.locking import lock_squad
+from stumpup.squads.member_queries import find_membership
 from stumpup.squads.models import Membership, Role, Squad
 
 
@@ -70,3 +72,49 @@ async def authorise_squad_organiser(access: MemberSquadDep) -> SquadAccess:
 
 
 OrganiserSquadDep = Annotated[SquadAccess, Depends(authorise_squad_organiser)]
+
+
+async def lock_requested_squad(squad_id: UUID, db_session: DbSessionDep) -> Squad:
+    squad = await lock_squad(db_session, squad_id)
+    if squad is None:
+        raise NotFoundError(f"squad_id={squad_id} does not exist")
+    return squad
+
+
+# Writes lock the squad before checking its organiser, whom a concurrent handover may change.
+LockedSquadDep = Annotated[Squad, Depends(lock_requested_squad)]
+
+
+async def authorise_squad_write(user: CurrentUserDep, squad: LockedSquadDep) -> Squad:
+    require_organiser(squad, user.id)
+    return squad
+
+
+WritableSquadDep = Annotated[Squad, Depends(authorise_squad_write)]
+
+
+async def authorise_squad_deletion(
+    squad_id: UUID, user: CurrentUserDep, db_session: DbSessionDep
+) -> Squad | None:
+    """Return None for a squad that no longer exists, so that a repeated DELETE succeeds."""
+    squad = await lock_squad(db_session, squad_id)
+    if squad is not None:
+        require_organiser(squad, user.id)
+    return squad
+
+
+DeletableSquadDep = Annotated[Squad | None, Depends(authorise_squad_deletion)]
+
+
+async def authorise_member_removal(
+    user_id: UUID, user: CurrentUserDep, squad: LockedSquadDep, db_session: DbSessionDep
+) -> Squad:
+    """Allow the organiser, or the member `user_id`, also when they have already left."""
+    if user_id == user.id:
+        require_membership(squad, await find_membership(db_session, squad, user_id))
+    else:
+        require_organiser(squad, user.id)
+    return squad
+
+
+MemberRemovalSquadDep = Annotated[Squad, Depends(authorise_member_removal)]

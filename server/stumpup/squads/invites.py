@@ -7,9 +7,13 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stumpup.errors import ErrorCode, NotFoundError
+from stumpup.events.publishing import publish_squad_change
+from stumpup.pages.urls import build_invite_url
 from stumpup.rate_limits.service import RateLimit, count_attempt, refund_attempt
 from stumpup.schemas import remove_separators
+from stumpup.squads.locking import lock_squad
 from stumpup.squads.models import Squad
+from stumpup.squads.schemas import InviteResponse
 
 INVITE_CODE_LENGTH = 8
 # Omits 0, O, 1, I and L, which are easily misread.
@@ -24,6 +28,16 @@ class InviteInvalidError(NotFoundError):
 
 def generate_invite_code() -> str:
     return "".join(secrets.choice(INVITE_CODE_ALPHABET) for _ in range(INVITE_CODE_LENGTH))
+
+
+def build_invite_response(squad: Squad, public_base_url: str) -> InviteResponse:
+    url = build_invite_url(public_base_url, squad.invite_code)
+    return InviteResponse(code=squad.invite_code, url=url)
+
+
+async def regenerate_invite_code(db_session: AsyncSession, squad: Squad) -> None:
+    squad.invite_code = generate_invite_code()
+    await publish_squad_change(db_session, squad.id)
 
 
 async def find_squad_by_invite_code(
@@ -44,3 +58,15 @@ async def find_squad_by_invite_code(
     await refund_attempt(db_session, FAILED_LOOKUP_LIMIT, client_ip)
     await db_session.commit()
     return squad
+
+
+async def lock_squad_by_invite_code(
+    db_session: AsyncSession, typed_code: str, client_ip: str, now: datetime
+) -> Squad:
+    """Find and lock the squad, refusing a code that was revoked while waiting for the lock."""
+    squad = await find_squad_by_invite_code(db_session, typed_code, client_ip, now)
+    matched_code = squad.invite_code
+    locked_squad = await lock_squad(db_session, squad.id)
+    if locked_squad is None or locked_squad.invite_code != matched_code:
+        raise InviteInvalidError
+    return locked_squad

@@ -59,3 +59,7 @@ class Membership(SQLModel, table=True):
     reference_suffix: str
     joined_at: datetime
     removed_at: datetime | None = None
+
+    @property
+    def is_active(self) -> bool:
+        return self.removed_at is None

@@ -1,9 +1,46 @@
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
+from pydantic import MISSING, AfterValidator, Field
+from pydantic_core import PydanticCustomError
+
 from stumpup.fixtures.schemas import FixtureSummaryResponse
-from stumpup.schemas import ApiSchema, Timestamp
-from stumpup.squads.models import Role
+from stumpup.schemas import ApiSchema, FeePence, Name, Timestamp
+from stumpup.squads.models import DEFAULT_REMINDER_LEAD_HOURS, Role
+
+
+def normalise_lead_hours(lead_hours: list[int]) -> list[int]:
+    if len(set(lead_hours)) < len(lead_hours):
+        raise PydanticCustomError("lead_hours_duplicate", "lead hours must be distinct")
+    return sorted(lead_hours, reverse=True)
+
+
+LeadHours = Annotated[
+    list[Annotated[int, Field(strict=True, ge=1, le=168)]],
+    Field(max_length=5),
+    AfterValidator(normalise_lead_hours),
+]
+
+
+class SquadCreateRequest(ApiSchema):
+    id: UUID
+    name: Name
+    sport: Name
+    default_fee_pence: FeePence
+    reminder_lead_hours: LeadHours = Field(default=list(DEFAULT_REMINDER_LEAD_HOURS))
+
+
+class SquadUpdateRequest(ApiSchema):
+    """An omitted field keeps its value."""
+
+    name: Name | MISSING = MISSING
+    sport: Name | MISSING = MISSING
+    default_fee_pence: FeePence | MISSING = MISSING
+    reminder_lead_hours: LeadHours | MISSING = MISSING
+
+
+class OrganiserRequest(ApiSchema):
+    user_id: UUID
 
 
 class SquadResponse(ApiSchema):
