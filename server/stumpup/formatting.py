@@ -1,5 +1,6 @@
-"""Formats amounts and times for messages, pages and exports."""
+"""Formats amounts, times and names for messages, pages and exports."""
 
+import textwrap
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
@@ -41,3 +42,8 @@ def format_fee(fee_pence: int) -> str:
 
 def get_first_name(display_name: str) -> str:
     return display_name.partition(" ")[0]
+
+
+def group_characters(text: str, group_length: int, separator: str = " ") -> str:
+    """Return `12-34-56` for `text="123456"`, `group_length=2` and `separator="-"`."""
+    return separator.join(textwrap.wrap(text, group_length))

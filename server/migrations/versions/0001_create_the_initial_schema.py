@@ -216,6 +216,21 @@ def upgrade() -> None:
         op.f("ix_attendees_membership_id"), "attendees", ["membership_id"], unique=False
     )
     op.create_table(
+        "guest_claims",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("attendee_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attendee_id"],
+            ["attendees.id"],
+            name=op.f("fk_guest_claims_attendee_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guest_claims")),
+    )
+    op.create_index(
+        op.f("ix_guest_claims_attendee_id"), "guest_claims", ["attendee_id"], unique=False
+    )
+    op.create_table(
         "payment_events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("attendee_id", sa.Uuid(), nullable=False),
@@ -425,6 +440,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payment_events_attendee_id"), table_name="payment_events")
     op.drop_index(op.f("ix_payment_events_actor_membership_id"), table_name="payment_events")
     op.drop_table("payment_events")
+    op.drop_index(op.f("ix_guest_claims_attendee_id"), table_name="guest_claims")
+    op.drop_table("guest_claims")
     op.drop_index(op.f("ix_attendees_membership_id"), table_name="attendees")
     op.drop_table("attendees")
     op.drop_table("payment_details")

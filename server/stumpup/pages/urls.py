@@ -11,5 +11,9 @@ def build_invite_url(public_base_url: str, code: str) -> str:
     return f"{public_base_url}/join/{code}"
 
 
+def build_guest_path(guest_token: str) -> str:
+    return f"/g/{guest_token}"
+
+
 def build_guest_url(public_base_url: str, guest_token: str) -> str:
-    return f"{public_base_url}/g/{guest_token}"
+    return public_base_url + build_guest_path(guest_token)
