@@ -2,9 +2,9 @@
 
 from datetime import datetime
 
+from sqlalchemy import select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from stumpup.fixtures.models import Fixture
 from stumpup.ledger.expressions import (
@@ -41,13 +41,14 @@ async def get_ledger(
     db_session: AsyncSession, fixture: Fixture, public_base_url: str, now: datetime
 ) -> LedgerResponse:
     reminder_kind = build_reminder_kind_expression(now).label("reminder_kind")
-    result = await db_session.exec(
-        Select[*tuple[object, ...]](*LEDGER_COLUMNS, reminder_kind)
+    connection = await db_session.connection()
+    result = await connection.execute(
+        select(*LEDGER_COLUMNS, reminder_kind)
         .join_from(Attendee, Fixture)
-        .join_from(Fixture, Squad)
-        .outerjoin_from(Squad, PaymentDetails)
-        .outerjoin_from(Attendee, Membership)
-        .where(Attendee.fixture_id == fixture.id, IS_LISTED)
+        .join(Squad)
+        .outerjoin(PaymentDetails)
+        .outerjoin(Membership, col(Membership.id) == Attendee.membership_id)
+        .where(col(Attendee.fixture_id) == fixture.id, IS_LISTED)
         .order_by(*LEDGER_ORDER)
     )
     rows = result.mappings().all()
