@@ -312,7 +312,7 @@ def upgrade() -> None:
             "failure_reason",
             sa.Enum(
                 "email_refused",
-                "unreachable",
+                "mail_unavailable",
                 "no_longer_eligible",
                 "expired",
                 name="failurereason",

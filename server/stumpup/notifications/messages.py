@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import NamedTuple
 
 from stumpup.fixtures.models import Fixture
-from stumpup.formatting import format_date, format_date_time, format_pence
+from stumpup.formatting import format_date, format_date_time, format_fee, format_pence
 from stumpup.ledger.models import Attendee
 from stumpup.notifications.models import NotificationKind
 from stumpup.reminders.models import ReminderKind
@@ -22,8 +22,7 @@ def format_date_body(squad_name: str, kickoff_at: datetime) -> str:
 
 
 def format_details_body(squad_name: str, kickoff_at: datetime, fee_pence: int) -> str:
-    fee = format_pence(fee_pence) if fee_pence else "Free"
-    return f"{squad_name} · {format_date_time(kickoff_at)} · {fee}"
+    return f"{squad_name} · {format_date_time(kickoff_at)} · {format_fee(fee_pence)}"
 
 
 def format_payment_body(squad_name: str, fixture: Fixture, attendee: Attendee) -> str:

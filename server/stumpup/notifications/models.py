@@ -28,7 +28,7 @@ class Channel(StrEnum):
 
 class FailureReason(StrEnum):
     EMAIL_REFUSED = auto()
-    UNREACHABLE = auto()
+    MAIL_UNAVAILABLE = auto()
     NO_LONGER_ELIGIBLE = auto()
     EXPIRED = auto()
 
@@ -43,7 +43,7 @@ class Notification(SQLModel, table=True):
         Index(None, "next_attempt_at", "id", postgresql_where=text("next_attempt_at IS NOT NULL")),
     )
 
-    id: int | None = Field(default=None, sa_column=build_identity_column())
+    id: int = Field(default=None, sa_column=build_identity_column())
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE")
     squad_id: UUID = Field(foreign_key="squads.id", ondelete="CASCADE", index=True)
     fixture_id: UUID | None = Field(

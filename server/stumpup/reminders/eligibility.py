@@ -6,7 +6,7 @@ Each expression needs `Attendee` joined to `Fixture` and `Squad`, and outer-join
 from datetime import datetime
 
 from sqlalchemy import ColumnElement
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import aliased, join
 from sqlmodel import and_, case, col, exists, func, or_, select, type_coerce
 
 from stumpup.database import build_enum_column
@@ -14,6 +14,12 @@ from stumpup.fixtures.models import Fixture
 from stumpup.ledger.models import Attendee, Availability, PaymentState
 from stumpup.reminders.models import ReminderKind
 from stumpup.squads.models import Membership, PaymentDetails, Squad
+
+ATTENDEE_JOIN = (
+    join(Attendee, Fixture)
+    .join(Squad)
+    .outerjoin(Membership, col(Membership.id) == Attendee.membership_id)
+)
 
 CAN_BE_REMINDED = and_(
     col(Membership.id).is_not(None),

@@ -13,6 +13,11 @@ class ReminderKind(StrEnum):
     AVAILABILITY = auto()
 
 
+class ReminderTrigger(StrEnum):
+    MANUAL = auto()
+    SCHEDULED = auto()
+
+
 class ReminderOutcome(StrEnum):
     SENT = auto()
     FAILED = auto()
@@ -44,3 +49,7 @@ class Reminder(SQLModel, table=True):
     created_at: datetime
     # Equals `created_at` unless the outcome is sent.
     sent_at: datetime
+
+    @property
+    def trigger(self) -> ReminderTrigger:
+        return ReminderTrigger.MANUAL if self.offset_hours is None else ReminderTrigger.SCHEDULED
