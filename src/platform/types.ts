@@ -1,8 +1,13 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import type { Coordinates, MapsScheme } from '@domain/venue/types';
 
 export type Unsubscribe = () => void;
+
+export type BackButton = {
+  /** Calls `listener` in place of the default action of Android's Back button. */
+  intercept: (listener: () => void) => Unsubscribe;
+};
 
 export type Clock = {
   /** Returns the current time in UTC milliseconds. */
@@ -140,6 +145,7 @@ export type TimePicker = {
 export type PlatformServices = {
   apiBaseUrl: string;
   appVersion: string;
+  backButton: BackButton;
   calendar: Calendar;
   clipboard: Clipboard;
   clock: Clock;
@@ -153,6 +159,8 @@ export type PlatformServices = {
   socialSignIn: SocialSignIn;
   splashScreen: SplashScreen;
   timePicker: TimePicker;
+  /** Provides the contexts of react-native-safe-area-context. */
+  SafeAreaProvider: ComponentType<{ children: ReactNode }>;
   /** Fills its parent. Null on Android without a Google Maps key. */
   VenueMap: ComponentType<VenueMapProps> | null;
 };
