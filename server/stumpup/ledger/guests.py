@@ -39,17 +39,14 @@ async def _insert_guest(
     db_session: AsyncSession, fixture: Fixture, request: GuestCreateRequest
 ) -> None:
     is_full = await is_fixture_full(db_session, fixture)
-    # The fixture lock does not exclude a concurrent insert of `request.id` on another fixture.
-    await db_session.exec(
-        insert(Attendee)
-        .values(
-            id=request.id,
-            fixture_id=fixture.id,
-            guest_name=request.name,
-            availability=Availability.PENDING if is_full else Availability.IN,
-        )
-        .on_conflict_do_nothing()
+    guest = Attendee(
+        id=request.id,
+        fixture_id=fixture.id,
+        guest_name=request.name,
+        availability=Availability.PENDING if is_full else Availability.IN,
     )
+    # The fixture lock does not exclude a concurrent insert of `request.id` on another fixture.
+    await db_session.exec(insert(Attendee).values(guest.model_dump()).on_conflict_do_nothing())
 
 
 async def list_recent_guest_names(db_session: AsyncSession, squad_id: UUID) -> list[str]:

@@ -8,12 +8,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlmodel import and_, col, func, select
+from sqlmodel import and_, col, func, literal, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stumpup.fixtures.models import Fixture
 from stumpup.ledger.availability import mark_attendee_removed
-from stumpup.ledger.models import Attendee, Availability
+from stumpup.ledger.models import Attendee, Availability, PaymentState
 from stumpup.squads.models import Membership, Squad
 
 
@@ -24,8 +24,9 @@ def _match_upcoming_fixture(now: datetime) -> ColumnElement[bool]:
 def _build_attendee_insert(*conditions: ColumnElement[bool]) -> Insert:
     """Return an INSERT of a pending row per (fixture, active membership) matching `conditions`."""
     return insert(Attendee).from_select(
-        ["id", "fixture_id", "membership_id"],
+        ["id", "fixture_id", "membership_id", "availability", "payment"],
         select(func.gen_random_uuid(), Fixture.id, Membership.id)
+        .add_columns(literal(Availability.PENDING.value), literal(PaymentState.UNPAID.value))
         .join_from(Fixture, Membership, col(Membership.squad_id) == Fixture.squad_id)
         .where(col(Membership.removed_at).is_(None), *conditions),
     )
