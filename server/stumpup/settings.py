@@ -2,6 +2,7 @@
 
 from typing import Annotated, Literal
 
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import AfterValidator, BaseModel, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -17,22 +18,26 @@ class SmtpSettings(BaseModel):
     from_address: str
 
 
-class ApnsSettings(BaseModel):
+def validate_private_key(key: SecretStr) -> SecretStr:
+    """Return `key` as PEM. A one-line environment variable may escape its line breaks."""
+    pem = key.get_secret_value().replace("\\n", "\n")
+    load_pem_private_key(pem.encode(), password=None)
+    return SecretStr(pem)
+
+
+class AppleKeySettings(BaseModel):
     team_id: str
     key_id: str
-    private_key: SecretStr
+    private_key: Annotated[SecretStr, AfterValidator(validate_private_key)]
+
+
+class ApnsSettings(AppleKeySettings):
     environment: Literal["production", "sandbox"] = "production"
 
 
 class WebPushSettings(BaseModel):
     vapid_private_key: SecretStr
-    vapid_subject: str
-
-
-class AppleSignInSettings(BaseModel):
-    team_id: str
-    key_id: str
-    private_key: SecretStr
+    vapid_subject: str = Field(pattern=r"^mailto:.+@[\w-]+(\.[\w-]+)+$")
 
 
 class AppLinkSettings(BaseModel):
@@ -55,6 +60,6 @@ class Settings(DatabaseSettings):
     smtp: SmtpSettings
     apns: ApnsSettings | None = None
     web_push: WebPushSettings | None = None
-    apple_sign_in: AppleSignInSettings | None = None
+    apple_sign_in: AppleKeySettings | None = None
     google_client_id: str | None = None
     app_links: AppLinkSettings = AppLinkSettings()

@@ -10,6 +10,7 @@ from dev.clock import SettableClock
 from dev.databases import create_temporary_database
 from dev.push import FakePushSender
 from dev.smtp_sink import Mailbox, run_smtp_sink
+from dev.social import FakeSigningKeys
 from stumpup.app import create_api
 from stumpup.context import AppContext
 from stumpup.database import create_engine, create_session_factory
@@ -52,6 +53,11 @@ def push_sender():
     return FakePushSender()
 
 
+@pytest.fixture(scope="session")
+def signing_keys():
+    return FakeSigningKeys()
+
+
 @pytest.fixture
 def mailbox():
     return Mailbox()
@@ -69,8 +75,8 @@ async def settings(database_url, mailbox):
 
 
 @pytest.fixture
-def context(settings, clock, push_sender, session_factory):
-    return AppContext(settings, clock, push_sender, session_factory)
+def context(settings, clock, push_sender, signing_keys, session_factory):
+    return AppContext(settings, clock, push_sender, signing_keys, session_factory)
 
 
 @pytest.fixture(scope="session")

@@ -8,6 +8,7 @@ from uuid import UUID
 
 from fastapi_users import BaseUserManager
 from fastapi_users.authentication import Strategy
+from sqlalchemy import ColumnElement
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,6 +25,10 @@ def hash_session_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
+def match_session_token(token: str) -> ColumnElement[bool]:
+    return col(AuthSession.token_hash) == hash_session_token(token)
+
+
 @dataclass
 class SessionStrategy(Strategy[User, UUID]):
     db_session: AsyncSession
@@ -34,7 +39,7 @@ class SessionStrategy(Strategy[User, UUID]):
     ) -> User | None:
         if token is None:
             return None
-        matches_token = col(AuthSession.token_hash) == hash_session_token(token)
+        matches_token = match_session_token(token)
         result = await self.db_session.exec(
             select(User, AuthSession.last_used_at)
             .join(AuthSession)
@@ -61,7 +66,5 @@ class SessionStrategy(Strategy[User, UUID]):
         return token
 
     async def destroy_token(self, token: str, user: User) -> None:
-        await self.db_session.exec(
-            delete(AuthSession).where(col(AuthSession.token_hash) == hash_session_token(token))
-        )
+        await self.db_session.exec(delete(AuthSession).where(match_session_token(token)))
         await publish_access_change(self.db_session, [user.id])

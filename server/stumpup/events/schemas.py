@@ -25,3 +25,15 @@ class AccessChangedEvent(ApiSchema):
 
 
 Event = SquadChangedEvent | InboxChangedEvent | AccessChangedEvent
+
+
+class TokenFrame(ApiSchema):
+    """The client's first frame."""
+
+    token: str
+
+
+class ReadyFrame(ApiSchema):
+    """The server's first frame. Every later change arrives as an event, or closes the socket."""
+
+    type: Literal["ready"] = "ready"

@@ -1,0 +1,12 @@
+"""The liveness route, which load balancers and the app's connectivity check poll."""
+
+from http import HTTPStatus
+
+from fastapi import APIRouter
+
+router = APIRouter(include_in_schema=False)
+
+
+@router.api_route("/health", methods=["GET", "HEAD"], status_code=HTTPStatus.NO_CONTENT)
+async def check_health() -> None:
+    """Run no query, because every open app polls this route."""
