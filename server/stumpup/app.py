@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import asyncpg
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
@@ -41,7 +42,7 @@ def create_app(
 ) -> FastAPI:
     engine = create_engine(settings.database_url)
     context = AppContext(settings, clock, push_sender, signing_keys, create_session_factory(engine))
-    listener = EventListener(settings.database_url, context.event_hub)
+    listener = EventListener(lambda: asyncpg.connect(settings.database_url), context.event_hub)
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:

@@ -2,7 +2,7 @@
 
 import asyncio
 import logging
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 
@@ -20,7 +20,7 @@ logger = logging.getLogger(__name__)
 
 @dataclass(frozen=True)
 class EventListener:
-    database_url: str
+    open_connection: Callable[[], Awaitable[asyncpg.Connection]]
     hub: EventHub
     heartbeat_interval_seconds: float = 5
     timeout_seconds: float = 5
@@ -44,20 +44,21 @@ class EventListener:
             await asyncio.sleep(self.reconnect_delay_seconds)
 
     async def _listen_until_disconnected(self) -> None:
-        connection = await asyncpg.connect(
-            self.database_url, timeout=self.timeout_seconds, command_timeout=self.timeout_seconds
-        )
+        async with asyncio.timeout(self.timeout_seconds):
+            connection = await self.open_connection()
         try:
             is_terminated = asyncio.Event()
             connection.add_termination_listener(lambda _: is_terminated.set())
-            await connection.add_listener(EVENT_CHANNEL, self._handle_notification)
+            async with asyncio.timeout(self.timeout_seconds):
+                await connection.add_listener(EVENT_CHANNEL, self._handle_notification)
             self.hub.start_listening()
             while True:
                 with suppress(TimeoutError):
                     async with asyncio.timeout(self.heartbeat_interval_seconds):
                         await is_terminated.wait()
                 # Raises on a terminated connection, and times out on a half-open one.
-                await connection.execute("SELECT 1")
+                async with asyncio.timeout(self.timeout_seconds):
+                    await connection.execute("SELECT 1")
         finally:
             self.hub.stop_listening()
             connection.terminate()
