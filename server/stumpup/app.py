@@ -3,7 +3,6 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-import asyncpg
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
@@ -12,7 +11,7 @@ from stumpup.clock import Clock
 from stumpup.context import AppContext
 from stumpup.database import create_engine, create_session_factory
 from stumpup.error_handlers import register_error_handlers
-from stumpup.events.listener import EventListener
+from stumpup.events.listener import EventListener, open_listen_connection
 from stumpup.health import router as health_router
 from stumpup.notifications.push.sender import PushSender
 from stumpup.routes import router
@@ -42,7 +41,9 @@ def create_app(
 ) -> FastAPI:
     engine = create_engine(settings.database_url)
     context = AppContext(settings, clock, push_sender, signing_keys, create_session_factory(engine))
-    listener = EventListener(lambda: asyncpg.connect(settings.database_url), context.event_hub)
+    listener = EventListener(
+        lambda: open_listen_connection(settings.database_url), context.event_hub
+    )
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:

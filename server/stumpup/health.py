@@ -1,12 +1,11 @@
-"""The liveness route, which load balancers and the app's connectivity check poll."""
-
-from http import HTTPStatus
+"""The liveness route. It runs no query, because every open app polls it for connectivity."""
 
 from fastapi import APIRouter
+from fastapi.responses import JSONResponse
 
 router = APIRouter(include_in_schema=False)
 
 
-@router.api_route("/health", methods=["GET", "HEAD"], status_code=HTTPStatus.NO_CONTENT)
-async def check_health() -> None:
-    """Run no query, because every open app polls this route."""
+@router.api_route("/health", methods=["GET", "HEAD"])
+async def check_health() -> JSONResponse:
+    return JSONResponse({"status": "ok"}, headers={"Cache-Control": "no-store"})

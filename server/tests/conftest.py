@@ -1,7 +1,10 @@
 """Every test gets an empty PostgreSQL database, a frozen clock and an empty mailbox."""
 
+import socket
+from dataclasses import replace
 from datetime import UTC, datetime
 
+import asyncpg
 import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlmodel import SQLModel
@@ -77,6 +80,29 @@ async def settings(database_url, mailbox):
 @pytest.fixture
 def context(settings, clock, push_sender, signing_keys, session_factory):
     return AppContext(settings, clock, push_sender, signing_keys, session_factory)
+
+
+@pytest.fixture
+def unreachable_database_context(context):
+    # A bound socket that is not listening refuses connections.
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        host, port = bound_socket.getsockname()
+        engine = create_engine(f"postgresql://{host}:{port}/unreachable")
+        yield replace(context, session_factory=create_session_factory(engine))
+
+
+@pytest.fixture
+async def terminate_database_connections(database_url, engine, session_factory):
+    """Depends on `session_factory`, so that the pool is replaced before the tables are emptied."""
+    connection = await asyncpg.connect(database_url)
+    statement = """
+        SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+        WHERE datname = current_database() AND usename = current_user AND application_name LIKE $1
+    """
+    yield lambda application_name="%": connection.execute(statement, application_name)
+    await connection.close()
+    await engine.dispose()
 
 
 @pytest.fixture(scope="session")

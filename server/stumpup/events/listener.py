@@ -18,6 +18,12 @@ EVENT_ADAPTER = TypeAdapter[Event](Event)
 logger = logging.getLogger(__name__)
 
 
+async def open_listen_connection(database_url: str) -> asyncpg.Connection:
+    return await asyncpg.connect(
+        database_url, server_settings={"application_name": "stumpup-listener"}
+    )
+
+
 @dataclass(frozen=True)
 class EventListener:
     open_connection: Callable[[], Awaitable[asyncpg.Connection]]

@@ -62,7 +62,15 @@ async def test_typed_email_reaches_existing_user(request_code, verify_code, play
 
 @pytest.mark.parametrize(
     "email",
-    ["", "sam", "sam@", "sam@example", "s m@example.com", "s\0@example.com", "a@b.com\nBcc: c@d.com"],
+    [
+        "",
+        "sam",
+        "sam@",
+        "sam@example",
+        "s m@example.com",
+        "s\0@example.com",
+        "a@b.com\nBcc: c@d.com",
+    ],
 )
 async def test_invalid_email_is_field_error(start_sign_in, email):
     response = await start_sign_in(email)
