@@ -25,8 +25,9 @@ def generate_apple_key_settings() -> AppleKeySettings:
 
 class FakeSigningKeys:
     def __init__(self) -> None:
-        self._private_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
-        jwk = RSAAlgorithm.to_jwk(self._private_key.public_key(), as_dict=True)
+        private_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+        self._private_key = jwt.Key.load(private_key, "RS256")
+        jwk = RSAAlgorithm.to_jwk(private_key.public_key(), as_dict=True)
         self.public_jwk = {**jwk, "kid": secrets.token_hex(8)}
 
     async def get_key(self, provider: SocialProvider, id_token: str) -> jwt.PyJWK:

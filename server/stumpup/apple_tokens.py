@@ -10,7 +10,7 @@ from stumpup.settings import AppleKeySettings
 def sign_apple_token(key: AppleKeySettings, issued_at: datetime, **claims: str | datetime) -> str:
     return jwt.encode(
         {"iss": key.team_id, "iat": issued_at, **claims},
-        key.private_key.get_secret_value(),
+        jwt.Key.load(key.private_key.get_secret_value(), "ES256"),
         algorithm="ES256",
         headers={"kid": key.key_id},
     )

@@ -98,7 +98,8 @@ async def terminate_database_connections(database_url, engine, session_factory):
     connection = await asyncpg.connect(database_url)
     statement = """
         SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-        WHERE datname = current_database() AND usename = current_user AND application_name LIKE $1
+        WHERE datname = current_database() AND usename = current_user
+            AND pid <> pg_backend_pid() AND application_name LIKE $1
     """
     yield lambda application_name="%": connection.execute(statement, application_name)
     await connection.close()

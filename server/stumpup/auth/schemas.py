@@ -25,7 +25,7 @@ def normalise_email(text: str) -> str:
         character for character in text if unicodedata.category(character) != "Cf"
     )
     try:
-        _, email = validate_email(visible_text)
+        _, email = validate_email(visible_text.strip())
     except PydanticCustomError as error:
         raise PydanticCustomError("email_invalid", "value must be an email address") from error
     return email.lower()

@@ -60,7 +60,7 @@ async def test_client_secret_is_signed_with_apple_key(
 
     client_secret = jwt.decode_complete(
         read_form(token_route)["client_secret"],
-        private_key.public_key(),
+        jwt.Key.load(private_key.public_key(), "ES256"),
         algorithms=["ES256"],
         audience="https://appleid.apple.com",
         issuer=key.team_id,

@@ -143,7 +143,9 @@ async def test_token_signed_with_another_key_is_refused(verify_credential, setti
     assert get_error(response) == TOKEN_INVALID
 
 
-@pytest.mark.parametrize(("algorithm", "key"), [("none", None), ("HS256", "k" * 32)])
+@pytest.mark.parametrize(
+    ("algorithm", "key"), [("none", None), ("HS256", jwt.Key.load("k" * 32, "HS256"))]
+)
 async def test_algorithm_must_be_rs256(issue_credential, verify_credential, algorithm, key):
     credential = issue_credential("google")
     claims = jwt.decode(credential["idToken"], options={"verify_signature": False})

@@ -49,11 +49,12 @@ async def test_provider_token_is_signed_with_apns_key(
     create_sender, push_service, message, settings, clock
 ):
     key = load_pem_private_key(settings.apns.private_key.get_secret_value().encode(), None)
+    public_key = jwt.Key.load(key.public_key(), "ES256")
 
     await create_sender().send(TOKEN, **message)
 
     token = push_service.calls.last.request.headers["authorization"].removeprefix("bearer ")
-    decoded = jwt.decode_complete(token, key.public_key(), ["ES256"], {"verify_iat": False})
+    decoded = jwt.decode_complete(token, public_key, ["ES256"], {"verify_iat": False})
     assert decoded["header"]["kid"] == settings.apns.key_id
     assert decoded["payload"] == {"iss": settings.apns.team_id, "iat": clock.get_time().timestamp()}
 

@@ -37,10 +37,9 @@ def test_request_has_web_push_headers(sent_request):
 
 def test_vapid_token_is_signed_for_endpoint_origin(sent_request, vapid_key):
     token = re.fullmatch(r"vapid t=(.+),k=.+", sent_request.headers["authorization"]).group(1)
+    public_key = jwt.Key.load(vapid_key.public_key(), "ES256")
 
-    claims = jwt.decode(
-        token, vapid_key.public_key(), ["ES256"], audience="https://fcm.googleapis.com"
-    )
+    claims = jwt.decode(token, public_key, ["ES256"], audience="https://fcm.googleapis.com")
 
     assert claims["sub"] == "mailto:hello@stumpup.example"
 
