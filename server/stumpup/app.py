@@ -13,6 +13,7 @@ from stumpup.database import create_engine, create_session_factory
 from stumpup.error_handlers import register_error_handlers
 from stumpup.events.listener import EventListener, open_listen_connection
 from stumpup.health import router as health_router
+from stumpup.jobs import run_background_jobs
 from stumpup.notifications.push.sender import PushSender
 from stumpup.routes import router
 from stumpup.settings import Settings
@@ -47,7 +48,7 @@ def create_app(
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
-        async with listener.run_in_background():
+        async with listener.run_in_background(), run_background_jobs(context):
             yield
         await engine.dispose()
 

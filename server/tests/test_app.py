@@ -1,11 +1,23 @@
+import asyncio
 import json
 
 import pytest
 from sqlalchemy.exc import DBAPIError
 
+from stumpup.app import create_app
 from stumpup.error_handlers import handle_database_error
+from stumpup.notifications.push.sender import PushResult
 
 MAX_BODY_SIZE = 64 * 1024
+
+
+class QueuePushSender:
+    def __init__(self):
+        self.tokens = asyncio.Queue()
+
+    async def send(self, token, title, body, data):
+        self.tokens.put_nowait(token.value)
+        return PushResult.SENT
 
 
 def build_body(size):
@@ -16,6 +28,20 @@ async def stream_body(size):
     body = build_body(size)
     for offset in range(0, size, 4096):
         yield body[offset : offset + 4096]
+
+
+async def test_lifespan_runs_background_jobs(
+    organiser_client, player_client, fixture, unpaid_attendee, settings, clock, signing_keys
+):
+    push_sender = QueuePushSender()
+    app = create_app(settings, clock, push_sender, signing_keys)
+    await player_client.put("/me/push-token", json={"platform": "ios", "token": "a1b2"})
+    await organiser_client.post(f"/fixtures/{fixture.id}/cancel")
+
+    async with app.router.lifespan_context(app):
+        delivered_token = await asyncio.wait_for(push_sender.tokens.get(), timeout=30)
+
+    assert delivered_token == "a1b2"
 
 
 @pytest.mark.parametrize("method", ["GET", "HEAD"])
