@@ -5,7 +5,8 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
-from sqlmodel import select
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stumpup.auth.dependencies import CurrentUserDep
@@ -14,12 +15,18 @@ from stumpup.errors import NotFoundError
 from stumpup.fixtures.dependencies import FixtureAccess
 from stumpup.fixtures.models import Fixture
 from stumpup.ledger.models import Attendee
-from stumpup.squads.dependencies import (
-    match_active_membership,
-    require_membership,
-    require_organiser,
-)
+from stumpup.squads.dependencies import require_organiser
+from stumpup.squads.member_queries import IS_ORGANISER_MEMBERSHIP
 from stumpup.squads.models import Membership, Squad
+
+ACCESS_STATEMENT = (
+    select(Attendee, Fixture, Squad, Membership)
+    .join_from(Attendee, Fixture)
+    .join(Squad)
+    .join(Membership, IS_ORGANISER_MEMBERSHIP)
+    .where(col(Attendee.id) == bindparam("attendee_id"))
+)
+LOCKING_ACCESS_STATEMENT = ACCESS_STATEMENT.with_for_update(of=Attendee, key_share=True)
 
 
 @dataclass(frozen=True)
@@ -30,21 +37,14 @@ class AttendeeAccess(FixtureAccess):
 async def _load_attendee_access(
     db_session: AsyncSession, attendee_id: UUID, user_id: UUID, *, lock: bool
 ) -> AttendeeAccess:
-    statement = (
-        select(Attendee, Fixture, Squad, Membership)
-        .join_from(Attendee, Fixture)
-        .join(Squad)
-        .outerjoin(Membership, match_active_membership(user_id))
-        .where(Attendee.id == attendee_id)
-    )
-    if lock:
-        statement = statement.with_for_update(of=Attendee, key_share=True)
-    row = (await db_session.exec(statement)).first()
+    statement = LOCKING_ACCESS_STATEMENT if lock else ACCESS_STATEMENT
+    result = await db_session.exec(statement, params={"attendee_id": attendee_id})
+    row = result.first()
     if row is None:
         raise NotFoundError(f"attendee_id={attendee_id} does not exist")
-    attendee, fixture, squad, membership = row
+    attendee, fixture, squad, organiser_membership = row
     require_organiser(squad, user_id)
-    return AttendeeAccess(squad, require_membership(squad, membership), fixture, attendee)
+    return AttendeeAccess(squad, organiser_membership, fixture, attendee)
 
 
 async def authorise_attendee_organiser(

@@ -20,10 +20,15 @@ from stumpup.ledger.queries import ATTENDEE_RESPONSE_COLUMNS
 from stumpup.ledger.references import REFERENCE_SUFFIX, build_optional_reference
 from stumpup.ledger.schemas import LedgerAttendeeResponse, LedgerResponse, LedgerTotalsResponse
 from stumpup.pages.urls import build_guest_url
-from stumpup.reminders.eligibility import CAN_BE_REMINDED, build_reminder_kind_expression
+from stumpup.reminders.eligibility import (
+    ATTENDEE_JOIN,
+    CAN_BE_REMINDED,
+    build_reminder_kind_expression,
+)
 from stumpup.reminders.guard import get_guard_expiry
-from stumpup.squads.models import Membership, PaymentDetails, Squad
+from stumpup.squads.models import Membership, PaymentDetails
 
+LEDGER_JOIN = ATTENDEE_JOIN.outerjoin(PaymentDetails)
 LEDGER_COLUMNS = (
     *ATTENDEE_RESPONSE_COLUMNS,
     col(Membership.user_id),
@@ -44,10 +49,7 @@ async def get_ledger(
     connection = await db_session.connection()
     result = await connection.execute(
         select(*LEDGER_COLUMNS, reminder_kind)
-        .join_from(Attendee, Fixture)
-        .join(Squad)
-        .outerjoin(PaymentDetails)
-        .outerjoin(Membership, col(Membership.id) == Attendee.membership_id)
+        .select_from(LEDGER_JOIN)
         .where(col(Attendee.fixture_id) == fixture.id, IS_LISTED)
         .order_by(*LEDGER_ORDER)
     )

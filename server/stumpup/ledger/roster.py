@@ -8,17 +8,14 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlmodel import and_, col, func, literal, select
+from sqlmodel import col, func, literal, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from stumpup.fixtures.expressions import match_upcoming_fixture
 from stumpup.fixtures.models import Fixture
 from stumpup.ledger.availability import mark_attendee_removed
 from stumpup.ledger.models import Attendee, Availability, PaymentState
 from stumpup.squads.models import Membership, Squad
-
-
-def _match_upcoming_fixture(now: datetime) -> ColumnElement[bool]:
-    return and_(Fixture.kickoff_at > now, col(Fixture.cancelled_at).is_(None))
 
 
 def _build_attendee_insert(*conditions: ColumnElement[bool]) -> Insert:
@@ -33,8 +30,10 @@ def _build_attendee_insert(*conditions: ColumnElement[bool]) -> Insert:
 
 
 async def add_members_to_fixture(db_session: AsyncSession, fixture: Fixture) -> None:
-    """Add a pending row to the new `fixture` for each active member."""
-    await db_session.exec(_build_attendee_insert(col(Fixture.id) == fixture.id))
+    """Add a pending row to `fixture` for each active member who has none."""
+    await db_session.exec(
+        _build_attendee_insert(col(Fixture.id) == fixture.id).on_conflict_do_nothing()
+    )
 
 
 async def add_member_to_upcoming_fixtures(
@@ -43,7 +42,7 @@ async def add_member_to_upcoming_fixtures(
     """Add pending rows for a new or reactivated `membership`, restoring its removed rows."""
     await db_session.exec(
         _build_attendee_insert(
-            col(Membership.id) == membership.id, _match_upcoming_fixture(now)
+            col(Membership.id) == membership.id, match_upcoming_fixture(now)
         ).on_conflict_do_update(
             index_elements=["fixture_id", "membership_id"],
             set_={"availability": Availability.PENDING, "removed_at": None},
@@ -58,12 +57,12 @@ async def remove_member_from_upcoming_fixtures(
     membership: Membership,
     now: datetime,
     *,
-    actor_user_id: UUID | None = None,
+    actor_user_id: UUID,
 ) -> None:
-    """Remove the upcoming rows of `membership`. `actor_user_id` defaults to the member's own."""
+    """Remove the upcoming rows of `membership`, without notifying `actor_user_id`."""
     fixtures = await db_session.exec(
         select(Fixture)
-        .where(Fixture.squad_id == squad.id, _match_upcoming_fixture(now))
+        .where(Fixture.squad_id == squad.id, match_upcoming_fixture(now))
         .order_by(col(Fixture.id))
         .with_for_update(key_share=True)
     )
@@ -83,5 +82,5 @@ async def remove_member_from_upcoming_fixtures(
             fixtures_by_id[attendee.fixture_id],
             attendee,
             now,
-            actor_user_id=actor_user_id or membership.user_id,
+            actor_user_id=actor_user_id,
         )

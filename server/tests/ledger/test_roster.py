@@ -56,6 +56,14 @@ async def test_new_fixture_gets_pending_row_per_active_member(
     assert (attendee.availability, attendee.payment) == ("pending", "unpaid")
 
 
+async def test_postponed_fixture_gets_only_missing_rows(
+    run_transaction, factory, fixture, new_membership
+):
+    await run_transaction(roster.add_members_to_fixture, fixture)
+
+    assert len(await factory.list_rows(Attendee)) == 3
+
+
 async def test_joining_adds_pending_row_to_each_upcoming_fixture(
     run_transaction, factory, squad, fixture
 ):
