@@ -196,3 +196,16 @@ async def test_other_squads_are_excluded(get_balances, factory, organiser):
 
     assert (balances["collectedPence"], balances["owedPence"]) == (0, 0)
     assert [balance["name"] for balance in balances["players"]] == ["Dan Hughes"]
+
+
+async def test_owed_total_equals_that_of_squad_list(
+    organiser_client, get_balances, create_past_attendee, factory, fixture, organiser_attendee
+):
+    await create_past_attendee(age_weeks=1, fee_pence=635, **PAID)
+    await create_past_attendee(age_weeks=2, availability="out", **PAID)
+    await factory.create_guest(fixture, availability="in")
+    await factory.update_row(organiser_attendee, availability="in")
+
+    [squad_summary] = (await organiser_client.get("/squads")).json()
+
+    assert (await get_balances())["owedPence"] == squad_summary["owedPence"] == 635
