@@ -32,7 +32,7 @@ ERROR_CODES_BY_PAGE_STATE = {
 }
 
 
-def _check_page_is_open(access: GuestAccess, now: datetime) -> None:
+def _require_open_page(access: GuestAccess, now: datetime) -> None:
     state = get_page_state(access, now)
     if state is not GuestPageState.OPEN:
         raise ConflictError(
@@ -41,7 +41,7 @@ def _check_page_is_open(access: GuestAccess, now: datetime) -> None:
         )
 
 
-async def _check_claim_limit(db_session: AsyncSession, fixture: Fixture) -> None:
+async def _require_below_claim_limit(db_session: AsyncSession, fixture: Fixture) -> None:
     result = await db_session.exec(
         select(func.count(distinct(col(Attendee.id))))
         .join_from(Attendee, GuestClaim)
@@ -113,8 +113,8 @@ async def record_guest_claim(
     claim_id = uuid5(fixture.id, f"{form.id}:{name or ''}")
     if await db_session.get(GuestClaim, claim_id):
         return claim_id
-    _check_page_is_open(access, now)
-    await _check_claim_limit(db_session, fixture)
+    _require_open_page(access, now)
+    await _require_below_claim_limit(db_session, fixture)
 
     guest = await _find_or_create_guest(db_session, fixture, name)
     if guest.availability is not Availability.IN:

@@ -22,7 +22,7 @@ class EmailStrings:
 
 EMAIL_STRINGS_BY_KIND = {
     NotificationKind.INVITATION: EmailStrings(
-        introduction="{organiser} has set up a new fixture, and you're invited. Can you make it?",
+        introduction="{organiser} has set up a new fixture, and you're invited.",
         note="You can change your answer any time before kick-off.",
         link_label="Answer in or out",
     ),
@@ -46,8 +46,8 @@ EMAIL_STRINGS_BY_KIND = {
         note="Already paid? Ask {organiser} about a refund. Stump Up never handles your money.",
     ),
     NotificationKind.PAYMENT_DETAILS_CHANGED: EmailStrings(
-        introduction="Hi {organiser}, your squad's payment details have just been changed. "
-        "Players and guests now see the new ones. If that was you, you're all set.",
+        introduction="Hi {organiser}, players and guests now see new payment details for your "
+        "squad. If you made the change, there's nothing more to do.",
         note="Wasn't you? Open the squad's Settings in Stump Up straight away, correct the "
         "details, and ask your players to check before they pay.",
     ),

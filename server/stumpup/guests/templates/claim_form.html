@@ -7,7 +7,7 @@
 <form class="card card-body" method="post" action="{{ page.path }}/claim">
   <div class="card-row">
     <span class="step-number tone-success" aria-hidden="true">2</span>
-    <h2>Let {{ organiser }} know</h2>
+    <h2 class="card-row-text">Let {{ organiser }} know</h2>
   </div>
   <input type="hidden" name="id" value="{{ form.id }}">
   <div class="field">

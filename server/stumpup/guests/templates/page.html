@@ -11,8 +11,11 @@
 {% block header %}
 <div>
   <h1 class="title">{{ squad.name }}</h1>
-  <p class="header-detail"><strong>{{ fixture.kickoff_at | format_date_time }}</strong> · {{ fixture.venue_name }}</p>
-  <p class="header-detail">{{ fixture.venue_address }}</p>
+  <p class="header-detail">{{ render_icon("clock-outline") }}<strong>{{ fixture.kickoff_at | format_date_time }}</strong></p>
+  <p class="header-detail">
+    {{ render_icon("map-marker-outline") }}
+    <span><strong>{{ fixture.venue_name }}</strong> <small>{{ fixture.venue_address }}</small></span>
+  </p>
 </div>
 {% if is_scheduled %}
 <div class="button-row">

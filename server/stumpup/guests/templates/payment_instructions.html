@@ -10,7 +10,7 @@
 <section class="card">
   <div class="card-body card-row">
     <span class="step-number tone-success" aria-hidden="true">1</span>
-    <div>
+    <div class="card-row-text">
       <h2>Pay {{ organiser }} directly</h2>
       <p class="caption">{{ "From your own banking app" if details.account_number or details.iban else "With the payment link" }}</p>
     </div>

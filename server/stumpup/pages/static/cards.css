@@ -12,8 +12,13 @@
 
 .card-row {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 12px;
+}
+
+.card-row-text {
+  flex: 1 7rem;
 }
 
 .card-action {
@@ -40,7 +45,6 @@
 }
 
 .amount {
-  flex: none;
   margin-left: auto;
 }
 
@@ -51,26 +55,27 @@
 
 .detail {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
-  gap: 16px;
+  gap: 2px 16px;
   min-height: 45px;
-  padding-inline: 16px;
+  padding: 8px 16px;
   border-top: 1px solid var(--surface-variant);
 }
 
+/* The label takes the free space, so a value grows only after wrapping to its own line. */
 .detail dt {
-  flex: none;
+  flex-grow: 999;
 }
 
 .detail dd {
   display: flex;
+  flex-grow: 1;
   align-items: center;
-  text-align: right;
 }
 
 .detail-value {
-  padding-block: 8px;
+  flex: auto;
   -webkit-user-select: all;
   user-select: all;
 }

@@ -79,7 +79,7 @@ button {
   flex: none;
   width: 44px;
   height: 44px;
-  margin-right: -12px;
+  margin: -11px -12px -11px 0;
   padding: 12px;
   border-radius: 12px;
   background: none;

@@ -1,3 +1,7 @@
+body {
+  min-height: 100svh;
+}
+
 .container,
 .stack {
   display: grid;
@@ -62,15 +66,23 @@
 }
 
 .header h1 {
-  margin-bottom: 4px;
+  margin-bottom: 6px;
 }
 
 .header-detail {
+  display: flex;
+  gap: 8px;
+  margin-top: 4px;
   color: var(--on-header-secondary);
 }
 
 .header-detail strong {
   color: var(--surface);
+}
+
+.header-detail small {
+  display: block;
+  font-size: 0.875rem;
 }
 
 .introduction,
@@ -88,6 +100,8 @@ main {
 }
 
 footer {
+  position: sticky;
+  top: 100svh;
   padding: 16px 16px 32px;
   text-align: center;
 }

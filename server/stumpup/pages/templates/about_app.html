@@ -2,7 +2,7 @@
 {% macro render_feature(icon_name, heading, caption) %}
 <li class="card-row">
   <div class="tile tone-primary">{{ render_icon(icon_name) }}</div>
-  <div>
+  <div class="card-row-text">
     <h3>{{ heading }}</h3>
     <p class="caption">{{ caption }}</p>
   </div>
