@@ -28,6 +28,9 @@ def normalise_email(text: str) -> str:
         _, email = validate_email(visible_text.strip())
     except PydanticCustomError as error:
         raise PydanticCustomError("email_invalid", "value must be an email address") from error
+    # A mail header would decode this as an RFC 2047 encoded word, which can hold a line break.
+    if "=?" in email:
+        raise PydanticCustomError("email_invalid", "email must not contain '=?'")
     return email.lower()
 
 

@@ -69,7 +69,8 @@ async def test_typed_email_reaches_existing_user(request_code, verify_code, play
         "sam@example",
         "s m@example.com",
         "s\0@example.com",
-        "a@b.com\nBcc: c@d.com",
+        "sam@example.com\nBcc: dan@example.com",
+        "=?utf-8?q?a=0Ab?=@example.com",
     ],
 )
 async def test_invalid_email_is_field_error(start_sign_in, email):
