@@ -25,7 +25,6 @@ class Subscription:
 
     topics: set[Topic] = field(default_factory=set)
     frames: asyncio.Queue[str | None] = field(default_factory=asyncio.Queue)
-    is_closed: bool = False
 
 
 class EventHub:
@@ -52,9 +51,7 @@ class EventHub:
     def activate_subscription(
         self, subscription: Subscription, user_id: UUID, squad_ids: list[UUID]
     ) -> None:
-        """Queue the ready frame and all later events, unless `subscription` has been closed."""
-        if subscription.is_closed:
-            return
+        """Queue the ready frame and all later events. A stream that has ended sends none."""
         subscription.frames.put_nowait(ReadyFrame().model_dump_json())
         self._add_topic(subscription, (InboxChangedEvent, user_id))
         for squad_id in squad_ids:
@@ -62,7 +59,6 @@ class EventHub:
 
     def close_subscription(self, subscription: Subscription) -> None:
         """Remove the topics of `subscription`, discard its unsent frames and end its stream."""
-        subscription.is_closed = True
         for topic in subscription.topics:
             self._subscriptions[topic].remove(subscription)
             if not self._subscriptions[topic]:
