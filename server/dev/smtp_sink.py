@@ -3,7 +3,7 @@
 import asyncio
 import email
 import email.policy
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from email.message import EmailMessage
@@ -33,6 +33,7 @@ class Mailbox:
 
     emails: list[RecordedEmail] = field(default_factory=list)
     refusal: str | None = None
+    on_email: Callable[[RecordedEmail], None] | None = None
 
     async def handle_RCPT(  # noqa: N802 (aiosmtpd's hook name)
         self, server: SMTP, session: Session, envelope: Envelope, address: str, options: list[str]
@@ -47,15 +48,16 @@ class Mailbox:
     ) -> str:
         content = envelope.original_content or b""
         message = email.message_from_bytes(content, policy=email.policy.default)
-        self.emails.append(
-            RecordedEmail(
-                to=envelope.rcpt_tos[0],
-                subject=str(message["Subject"]),
-                text=_get_body_text(message, "plain"),
-                html=_get_body_text(message, "html"),
-                message_id=str(message["Message-ID"]),
-            )
+        recorded_email = RecordedEmail(
+            to=envelope.rcpt_tos[0],
+            subject=str(message["Subject"]),
+            text=_get_body_text(message, "plain"),
+            html=_get_body_text(message, "html"),
+            message_id=str(message["Message-ID"]),
         )
+        self.emails.append(recorded_email)
+        if self.on_email:
+            self.on_email(recorded_email)
         return "250 OK"
 
 

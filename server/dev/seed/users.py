@@ -1,0 +1,21 @@
+from dev.seed.definitions import UserSeed
+from stumpup.notifications.models import Channel, FailureReason
+
+AISHA = UserSeed("Aisha Khan", "aisha@example.com")
+ALEX = UserSeed("Alex Doyle", "alex@example.com")
+BEN = UserSeed("Ben Carter", "ben@example.com")
+CALLUM = UserSeed("Callum Frost", "callum@example.com")
+CHLOE = UserSeed("Chloe Nwosu", "chloe@example.com")
+DAN = UserSeed("Dan Hughes", "dan@example.com")
+ELLIE = UserSeed("Ellie Shaw", "ellie@example.com")
+GRACE = UserSeed("Grace Whitaker", "grace@example.com")
+HANNAH = UserSeed("Hannah Booth", "hannah@example.com")
+KOFI = UserSeed("Kofi Mensah", "kofi@example.com")
+MARCUS = UserSeed("Marcus Reid", "marcus@example.com", Channel.EMAIL)
+MEI = UserSeed("Mei Lin", "mei@example.com", Channel.EMAIL)
+OWEN = UserSeed("Owen Price", "owen@example.com", FailureReason.EMAIL_REFUSED)
+PRIYA = UserSeed("Priya Nair", "priya@example.com")
+RAVI = UserSeed("Ravi Sandhu", "ravi@example.com")
+SAM = UserSeed("Sam Okafor", "sam@example.com")
+SIAN = UserSeed("Siân O'Neill", "sian@example.com")
+TOM = UserSeed("Tom Ackroyd", "tom@example.com")
