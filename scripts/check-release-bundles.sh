@@ -20,10 +20,11 @@ get_hermes_compiler_path() {
   esac
 }
 
-# Prints the files under dev/ that the source map $1 lists.
+# Prints the files under dev/ that the indexed source map $1 lists.
 list_dev_sources() {
   node --eval '
-    const { sources } = JSON.parse(fs.readFileSync(process.argv[1], "utf8"));
+    const { sections } = JSON.parse(fs.readFileSync(process.argv[1], "utf8"));
+    const sources = sections.flatMap(section => section.map.sources);
     const relativePaths = sources.map(source => path.relative(".", source));
     console.log(relativePaths.filter(source => source.startsWith("dev/")).join(" "));
   ' "$1"
