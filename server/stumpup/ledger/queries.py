@@ -1,9 +1,8 @@
 """Reads attendee rows together with the amounts derived from their fixture."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import SQLColumnExpression, bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -14,7 +13,7 @@ from stumpup.ledger.models import Attendee
 from stumpup.ledger.schemas import AttendeeResponse
 
 # The fields of `AttendeeResponse`, for `Attendee` joined to `Fixture`.
-ATTENDEE_RESPONSE_COLUMNS: tuple[ColumnElement[Any], ...] = (
+ATTENDEE_RESPONSE_COLUMNS: tuple[SQLColumnExpression[object], ...] = (
     col(Attendee.id).label("id"),
     col(Attendee.availability).label("availability"),
     col(Attendee.payment).label("payment"),
