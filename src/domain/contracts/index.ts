@@ -1,0 +1,40 @@
+import type { components } from './schema';
+
+// Short names for the types generated from server/openapi.json.
+type Schemas = components['schemas'];
+
+export type Attendee = Schemas['AttendeeResponse'];
+export type Availability = Schemas['Availability'];
+export type BalanceRow = Schemas['BalanceRowResponse'];
+export type Balances = Schemas['BalancesResponse'];
+export type Credentials = Schemas['SessionResponse'];
+export type ErrorBody = Schemas['ErrorResponse'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type Fixture = Schemas['FixtureResponse'];
+export type FixtureChanges = Schemas['FixtureUpdateRequest'];
+export type FixtureSummary = Schemas['FixtureSummaryResponse'];
+export type Invite = Schemas['InviteResponse'];
+export type InvitePreview = Schemas['InvitePreviewResponse'];
+export type Ledger = Schemas['LedgerResponse'];
+export type LedgerAttendee = Schemas['LedgerAttendeeResponse'];
+export type LedgerSummary = Schemas['LedgerSummaryResponse'];
+export type LedgerTotals = Schemas['LedgerTotalsResponse'];
+export type Member = Schemas['MemberResponse'];
+export type NewFixture = Schemas['FixtureCreateRequest'];
+export type NewSquad = Schemas['SquadCreateRequest'];
+export type Notification = Schemas['NotificationResponse'];
+export type NotificationKind = Schemas['NotificationKind'];
+export type NotificationPage = Schemas['NotificationPageResponse'];
+export type PaymentDetails = Schemas['PaymentDetailsResponse'];
+export type PaymentDetailsInput = Schemas['PaymentDetailsRequest'];
+export type PaymentEvent = Schemas['PaymentEventResponse'];
+export type PaymentInstructions = Schemas['FixturePaymentDetailsResponse'];
+export type PaymentState = Schemas['PaymentState'];
+export type PlayerBalance = Schemas['PlayerBalanceResponse'];
+export type RemindAttendeeResult = Schemas['RemindAttendeeResponse'];
+export type Reminder = Schemas['ReminderResponse'];
+export type ReminderLog = Schemas['ReminderLogResponse'];
+export type RemindFixtureResult = Schemas['RemindFixtureResponse'];
+export type Squad = Schemas['SquadResponse'];
+export type SquadChanges = Schemas['SquadUpdateRequest'];
+export type User = Schemas['UserResponse'];
