@@ -1,0 +1,51 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { getAffectedQueries } from '@data/queries/invalidation';
+import { queryKeys } from '@data/queries/keys';
+import type { Balances, Fixture, Ledger, Squad } from '@domain/contracts';
+
+import { applyActionsToBalances } from './optimistic/balances';
+import { applyActionsToFixture } from './optimistic/fixture';
+import { applyActionsToLedger } from './optimistic/ledger';
+import { applyActionsToSquad } from './optimistic/squad';
+import type { PendingAction } from './types';
+
+/**
+ * Writes the effect of a sent action to the cache, so that the screen does not change when the
+ * action leaves the queue, and then refetches what it affects.
+ */
+export async function commitAction(
+  queryClient: QueryClient,
+  pendingAction: PendingAction,
+): Promise<void> {
+  const { action } = pendingAction;
+  if (!('squadId' in action)) {
+    queryClient.invalidateQueries();
+    return;
+  }
+  const fixtureId = 'fixtureId' in action ? action.fixtureId : null;
+  const affectedQueries = getAffectedQueries(action.squadId, fixtureId);
+  // A response that is still in flight may predate the action.
+  await queryClient.cancelQueries(affectedQueries);
+
+  queryClient.setQueryData<Squad>(
+    queryKeys.squad(action.squadId),
+    squad => squad && applyActionsToSquad(squad, [pendingAction]),
+  );
+  queryClient.setQueryData<Balances>(
+    queryKeys.balances(action.squadId),
+    balances => balances && applyActionsToBalances(balances, [pendingAction]),
+  );
+  if (fixtureId !== null) {
+    const updatedFixture = queryClient.setQueryData<Fixture>(
+      queryKeys.fixture(fixtureId),
+      fixture => fixture && applyActionsToFixture(fixture, [pendingAction]),
+    );
+    queryClient.setQueryData<Ledger>(
+      queryKeys.ledger(fixtureId),
+      ledger =>
+        ledger && updatedFixture && applyActionsToLedger(ledger, updatedFixture, [pendingAction]),
+    );
+  }
+  queryClient.invalidateQueries(affectedQueries);
+}

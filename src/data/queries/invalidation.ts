@@ -1,0 +1,37 @@
+import { matchQuery, type QueryClient, type QueryFilters } from '@tanstack/react-query';
+
+import type { ServerEvent } from '@data/api/events';
+
+import { queryKeys } from './keys';
+
+/** Matches what a change to one fixture affects or, with a null `fixtureId`, any squad change. */
+export function getAffectedQueries(squadId: string, fixtureId: string | null): QueryFilters {
+  const prefixes = [
+    queryKeys.squads,
+    queryKeys.squad(squadId),
+    fixtureId === null ? queryKeys.allFixtures : queryKeys.fixture(fixtureId),
+  ];
+  return { predicate: query => prefixes.some(queryKey => matchQuery({ queryKey }, query)) };
+}
+
+function getEventFilters(event: ServerEvent): QueryFilters {
+  switch (event.type) {
+    // Any number of events may have been missed before the socket connected.
+    case 'ready':
+      return {};
+    case 'inbox_changed':
+      return { queryKey: queryKeys.notifications };
+    case 'squad_changed':
+      return getAffectedQueries(event.squadId, event.fixtureId);
+  }
+}
+
+export async function invalidateForEvent(
+  queryClient: QueryClient,
+  event: ServerEvent,
+): Promise<void> {
+  const filters = getEventFilters(event);
+  // Invalidation alone does not restart a first fetch, whose response may predate `event`.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
