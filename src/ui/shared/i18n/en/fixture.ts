@@ -1,0 +1,1 @@
+export const fixture = {} as const;
