@@ -1,0 +1,29 @@
+import initSqlJs from 'sql.js';
+import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+
+import type { Database } from '@platform/types';
+
+import { createFakeDatabase } from '../fakes/database';
+import { createFakeDevice, type FakeDevice } from '../fakes/device';
+
+const DEVICE_KEY = 'device';
+const DATABASE_KEY = 'database';
+
+/** Returns a fake device whose state is kept in localStorage, so a reload acts as a restart. */
+export function openBrowserDevice(): FakeDevice {
+  const device = createFakeDevice(JSON.parse(localStorage.getItem(DEVICE_KEY) ?? '{}'));
+  device.subscribe(() => localStorage.setItem(DEVICE_KEY, JSON.stringify(device.getState())));
+  window.addEventListener('online', () => device.updateState({ isOnline: true }));
+  window.addEventListener('offline', () => device.updateState({ isOnline: false }));
+  return device;
+}
+
+export async function openBrowserDatabase(): Promise<Database> {
+  const sqlJs = await initSqlJs({ locateFile: () => sqlWasmUrl });
+  const storedFile = localStorage.getItem(DATABASE_KEY) ?? '';
+  const connection = new sqlJs.Database(Uint8Array.from(storedFile, byte => byte.charCodeAt(0)));
+  return createFakeDatabase(connection, () => {
+    const characters = Array.from(connection.export(), byte => String.fromCharCode(byte));
+    localStorage.setItem(DATABASE_KEY, characters.join(''));
+  });
+}

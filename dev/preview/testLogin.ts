@@ -1,0 +1,16 @@
+import { saveCredentials } from '@data/session/credentials';
+import { migrateDatabase } from '@data/storage/migrations';
+import type { PlatformServices } from '@platform/types';
+
+const TEST_LOGIN_KEY = 'testLogin';
+
+/** Signs in with the credentials that the dev panel or Playwright left in localStorage. */
+export async function applyTestLogin(services: PlatformServices): Promise<void> {
+  const storedCredentials = localStorage.getItem(TEST_LOGIN_KEY);
+  if (storedCredentials === null) {
+    return;
+  }
+  localStorage.removeItem(TEST_LOGIN_KEY);
+  await migrateDatabase(services.database);
+  await saveCredentials(services, JSON.parse(storedCredentials));
+}
