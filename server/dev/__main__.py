@@ -15,6 +15,7 @@ import uvicorn
 from sqlalchemy import make_url
 
 from dev.app import build_dev_settings, create_dev_app
+from dev.apple_api import intercept_apple_requests
 from dev.databases import (
     create_database_if_missing,
     create_temporary_database,
@@ -27,6 +28,13 @@ from dev.smtp_sink import run_smtp_sink
 
 HOST = "127.0.0.1"
 DEFAULT_PORT = 8000
+
+
+class GracefulServer(uvicorn.Server):
+    """Ignores a repeated SIGINT: npm forwards Ctrl+C, which Uvicorn would take as a forced exit."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        self.should_exit = True
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -68,7 +76,7 @@ def set_exit_handler(handler: Callable[[int, FrameType | None], None]) -> None:
 
 
 async def run_server(port: int, *, is_database_temporary: bool) -> None:
-    # A default handler would skip the cleanup, during startup or when Uvicorn re-raises the signal.
+    # During startup, the default handlers would exit without dropping a temporary database.
     exit_requested = asyncio.Event()
     set_exit_handler(lambda *_: exit_requested.set())
 
@@ -76,12 +84,13 @@ async def run_server(port: int, *, is_database_temporary: bool) -> None:
         server_socket = exit_stack.enter_context(open_server_socket(port))
         base_url = f"http://{HOST}:{server_socket.getsockname()[1]}"
         database_url = await prepare_database(exit_stack, is_temporary=is_database_temporary)
+        exit_stack.enter_context(intercept_apple_requests())
         fakes = Fakes()
         smtp_settings = await exit_stack.enter_async_context(run_smtp_sink(fakes.mailbox))
         app = create_dev_app(build_dev_settings(database_url, base_url, smtp_settings), fakes)
         if not is_database_temporary:
             await seed_database_if_empty(app.state.context.session_factory, fakes.clock.get_time())
-        server = uvicorn.Server(uvicorn.Config(app, log_level="warning"))
+        server = GracefulServer(uvicorn.Config(app, log_level="warning"))
         set_exit_handler(server.handle_exit)
         if not exit_requested.is_set():
             database_name = make_url(database_url).database
