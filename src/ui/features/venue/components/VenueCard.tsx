@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Fixture } from '@domain/contracts';
+import { getVenuePin } from '@domain/venue/coordinates';
+import { usePlatform } from '@platform/context';
+import { Button, CardList, Column, IconButton, IconTile, Row, Text } from '@ui/shared/components';
+import { useCopyText } from '@ui/shared/hooks/useCopyText';
+import { spacing } from '@ui/shared/theme';
+
+import { useAddToCalendar } from '../hooks/useAddToCalendar';
+import { useOpenDirections } from '../hooks/useOpenDirections';
+
+export function VenueCard({ fixture }: { fixture: Fixture }): ReactNode {
+  const { t } = useTranslation();
+  const { VenueMap } = usePlatform();
+  const openDirections = useOpenDirections(fixture);
+  const addToCalendar = useAddToCalendar(fixture);
+  const copyText = useCopyText();
+  const { venueName, venueAddress } = fixture;
+  const pin = getVenuePin(fixture);
+  const hasMap = VenueMap !== null && pin !== null;
+
+  return (
+    <CardList>
+      {hasMap && (
+        <View aria-hidden style={styles.map}>
+          <VenueMap pin={pin} />
+        </View>
+      )}
+      <Column gap="md" style={styles.details}>
+        <Row gap="md" style={styles.heading}>
+          {!hasMap && <IconTile icon="map-marker-radius-outline" />}
+          <Column isFlexible>
+            <Text variant="label">{venueName}</Text>
+            <Text variant="caption" color="textSecondary">
+              {venueAddress}
+            </Text>
+          </Column>
+          <IconButton
+            icon="content-copy"
+            size={20}
+            color="primary"
+            label={t('venue.copyAddress')}
+            onPress={() => copyText(t('venue.address'), venueAddress)}
+          />
+        </Row>
+        <Row canWrap>
+          <Button
+            isFlexible
+            size="small"
+            variant="tonal"
+            icon="navigation-variant"
+            label={t('venue.directions')}
+            accessibilityLabel={t('venue.directionsTo', { venueName })}
+            onPress={openDirections}
+          />
+          {fixture.status === 'scheduled' && (
+            <Button
+              isFlexible
+              size="small"
+              variant="tonal"
+              icon="calendar-plus"
+              label={t('venue.addToCalendar')}
+              onPress={addToCalendar}
+            />
+          )}
+        </Row>
+      </Column>
+    </CardList>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 120 },
+  details: { padding: 14 },
+  // Aligns the copy icon, rather than its touch target, with the buttons below.
+  heading: { marginRight: -spacing.sm },
+});
