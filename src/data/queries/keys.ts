@@ -2,6 +2,7 @@
 export const queryKeys = {
   currentUser: ['currentUser'],
   notifications: ['notifications'],
+  pushPermission: ['pushPermission'],
   squads: ['squads'],
   invitePreview: (code: string) => ['invitePreview', code] as const,
 
