@@ -4,7 +4,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { Linking, Platform } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import CalendarEvents from 'react-native-calendar-events';
 import Config from 'react-native-config';
@@ -12,11 +12,13 @@ import HapticFeedback from 'react-native-haptic-feedback';
 import * as Keychain from 'react-native-keychain';
 import MapView, { Marker } from 'react-native-maps';
 import Permissions from 'react-native-permissions';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ShareSheet from 'react-native-share';
 
 import { version as appVersion } from '../../../package.json';
 import type { PlatformServices } from '../types';
 import { createAppleSignIn } from './appleSignIn';
+import { createBackButton } from './backButton';
 import { createCalendar } from './calendar';
 import { createClock } from './clock';
 import { createDatabase } from './database';
@@ -41,6 +43,7 @@ export function createNativeServices(): PlatformServices {
   return {
     apiBaseUrl,
     appVersion,
+    backButton: createBackButton(BackHandler),
     calendar: createCalendar(CalendarEvents),
     clipboard: { copyText: text => Clipboard.setString(text) },
     clock: createClock(),
@@ -63,6 +66,7 @@ export function createNativeServices(): PlatformServices {
     timePicker: isIos
       ? createInlineTimePicker(DateTimePicker)
       : createDialogTimePicker(DateTimePickerAndroid),
+    SafeAreaProvider,
     VenueMap: settings.isMapEnabled ? createVenueMap(MapView, Marker) : null,
   };
 }
