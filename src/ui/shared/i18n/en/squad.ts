@@ -1,1 +1,3 @@
-export const squad = {} as const;
+export const squad = {
+  tabs: { Fixtures: 'Fixtures', Members: 'Members', Settings: 'Settings' },
+} as const;
