@@ -99,7 +99,7 @@ async def notify_place_available(
     fixture: Fixture,
     now: datetime,
     *,
-    actor_user_id: UUID | None,
+    actor_user_id: UUID,
 ) -> None:
     is_pending = col(Attendee.availability) == Availability.PENDING
     pending_user_ids = await _list_player_ids(db_session, squad, fixture, is_pending)
