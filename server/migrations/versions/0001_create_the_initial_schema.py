@@ -216,6 +216,81 @@ def upgrade() -> None:
         op.f("ix_attendees_membership_id"), "attendees", ["membership_id"], unique=False
     )
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("squad_id", sa.Uuid(), nullable=False),
+        sa.Column("fixture_id", sa.Uuid(), nullable=True),
+        sa.Column("reminder_id", sa.BigInteger(), nullable=True),
+        sa.Column("named_user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "invitation",
+                "payment_reminder",
+                "availability_reminder",
+                "fixture_changed",
+                "fixture_cancelled",
+                "payment_claimed",
+                "payment_confirmed",
+                "payment_not_received",
+                "place_available",
+                "payment_details_changed",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("next_attempt_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("max_attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["fixture_id"],
+            ["fixtures.id"],
+            name=op.f("fk_notifications_fixture_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["named_user_id"],
+            ["users.id"],
+            name=op.f("fk_notifications_named_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["squad_id"], ["squads.id"], name=op.f("fk_notifications_squad_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_fixture_id"), "notifications", ["fixture_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_named_user_id"),
+        "notifications",
+        ["named_user_id"],
+        unique=False,
+        postgresql_where=sa.text("named_user_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_next_attempt_at_id"),
+        "notifications",
+        ["next_attempt_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_notifications_squad_id"), "notifications", ["squad_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False
+    )
+    op.create_table(
         "guest_claims",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("attendee_id", sa.Uuid(), nullable=False),
@@ -333,96 +408,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
     )
     op.create_index(op.f("ix_reminders_attendee_id"), "reminders", ["attendee_id"], unique=False)
-    op.create_table(
-        "notifications",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("squad_id", sa.Uuid(), nullable=False),
-        sa.Column("fixture_id", sa.Uuid(), nullable=True),
-        sa.Column("reminder_id", sa.BigInteger(), nullable=True),
-        sa.Column("named_user_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "invitation",
-                "payment_reminder",
-                "availability_reminder",
-                "fixture_changed",
-                "fixture_cancelled",
-                "payment_claimed",
-                "payment_confirmed",
-                "payment_not_received",
-                "place_available",
-                "payment_details_changed",
-                name="notificationkind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("is_read", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("next_attempt_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("max_attempt_count", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["fixture_id"],
-            ["fixtures.id"],
-            name=op.f("fk_notifications_fixture_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["named_user_id"],
-            ["users.id"],
-            name=op.f("fk_notifications_named_user_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["reminder_id"],
-            ["reminders.id"],
-            name=op.f("fk_notifications_reminder_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["squad_id"], ["squads.id"], name=op.f("fk_notifications_squad_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
-    )
-    op.create_index(
-        op.f("ix_notifications_fixture_id"), "notifications", ["fixture_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_notifications_named_user_id"),
-        "notifications",
-        ["named_user_id"],
-        unique=False,
-        postgresql_where=sa.text("named_user_id IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_notifications_next_attempt_at_id"),
-        "notifications",
-        ["next_attempt_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_notifications_reminder_id"), "notifications", ["reminder_id"], unique=False
-    )
-    op.create_index(op.f("ix_notifications_squad_id"), "notifications", ["squad_id"], unique=False)
-    op.create_index(
-        op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False
-    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_reminders_attendee_id"), table_name="reminders")
+    op.drop_table("reminders")
+    op.drop_index(op.f("ix_payment_events_attendee_id"), table_name="payment_events")
+    op.drop_index(op.f("ix_payment_events_actor_membership_id"), table_name="payment_events")
+    op.drop_table("payment_events")
+    op.drop_index(op.f("ix_guest_claims_attendee_id"), table_name="guest_claims")
+    op.drop_table("guest_claims")
     op.drop_index(op.f("ix_notifications_user_id_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_squad_id"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_reminder_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_next_attempt_at_id"),
         table_name="notifications",
@@ -435,13 +432,6 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_notifications_fixture_id"), table_name="notifications")
     op.drop_table("notifications")
-    op.drop_index(op.f("ix_reminders_attendee_id"), table_name="reminders")
-    op.drop_table("reminders")
-    op.drop_index(op.f("ix_payment_events_attendee_id"), table_name="payment_events")
-    op.drop_index(op.f("ix_payment_events_actor_membership_id"), table_name="payment_events")
-    op.drop_table("payment_events")
-    op.drop_index(op.f("ix_guest_claims_attendee_id"), table_name="guest_claims")
-    op.drop_table("guest_claims")
     op.drop_index(op.f("ix_attendees_membership_id"), table_name="attendees")
     op.drop_table("attendees")
     op.drop_table("payment_details")

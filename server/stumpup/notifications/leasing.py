@@ -64,7 +64,7 @@ async def lease_for_single_attempt(
     db_session: AsyncSession, reminder_id: int, now: datetime
 ) -> list[Delivery]:
     """Lease the notification of `reminder_id`, which this transaction has just enqueued."""
-    is_selected = col(Notification.reminder_id) == reminder_id
+    is_selected = and_(Notification.next_attempt_at == now, Notification.reminder_id == reminder_id)
     await db_session.exec(update(Notification).where(is_selected).values(max_attempt_count=1))
     return await _lease_notifications(db_session, is_selected, now)
 

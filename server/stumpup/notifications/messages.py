@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from datetime import datetime
+from functools import lru_cache
 from typing import NamedTuple
 
 from stumpup.fixtures.models import Fixture
@@ -31,6 +32,8 @@ def format_payment_body(squad_name: str, fixture: Fixture, attendee: Attendee) -
     return f"{squad_name} · {amount} for {format_date(fixture.kickoff_at)}"
 
 
+# The scheduler asks for the same message once per recipient of a fixture.
+@lru_cache
 def build_reminder_message(
     kind: ReminderKind, squad_name: str, kickoff_at: datetime, fee_pence: int
 ) -> Message:

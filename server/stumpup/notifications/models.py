@@ -49,9 +49,9 @@ class Notification(SQLModel, table=True):
     fixture_id: UUID | None = Field(
         default=None, foreign_key="fixtures.id", ondelete="CASCADE", index=True
     )
-    reminder_id: int | None = Field(
-        default=None, foreign_key="reminders.id", ondelete="CASCADE", index=True, sa_type=BigInteger
-    )
+    # No foreign key: both rows are deleted with their fixture, and PostgreSQL caches the check as
+    # a table scan if `reminders` is small at first.
+    reminder_id: int | None = Field(default=None, sa_type=BigInteger)
     # The user whose name is in `title`, so that deleting their account deletes this row.
     named_user_id: UUID | None = Field(default=None, foreign_key="users.id", ondelete="CASCADE")
     kind: NotificationKind = Field(sa_column=build_enum_column(NotificationKind))

@@ -5,9 +5,9 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from stumpup.bulk_statements import build_bulk_insert
 from stumpup.events.publishing import publish_inbox_change
 from stumpup.notifications.messages import Message
 from stumpup.notifications.models import Notification
@@ -38,11 +38,11 @@ async def enqueue_notifications(
             "kind": message.kind,
             "title": message.title,
             "body": message.body,
-            "created_at": now,
-            "next_attempt_at": now,
             "max_attempt_count": DELIVERY_POLICIES[message.kind].max_attempt_count,
         }
         for user_id, squad_id, fixture_id, message, reminder_id, named_user_id in notifications
     ]
-    await db_session.exec(insert(Notification), params=rows)
+    await db_session.exec(
+        build_bulk_insert(Notification, rows, created_at=now, next_attempt_at=now)
+    )
     await publish_inbox_change(db_session, {notification.user_id for notification in notifications})

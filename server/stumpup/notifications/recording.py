@@ -4,10 +4,12 @@ import logging
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlmodel import col, select, update
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stumpup.auth.models import AuthSession
+from stumpup.bulk_statements import build_bulk_update
+from stumpup.events.publishing import publish_inbox_change
 from stumpup.notifications.models import FailureReason, Notification
 from stumpup.notifications.push.sender import PushResult
 from stumpup.notifications.sending import Attempt
@@ -31,7 +33,7 @@ async def record_attempts(
         rows.append({"id": attempt.delivery.notification.id, "next_attempt_at": retry_at})
         if retry_at is None:
             final_attempts.append(attempt)
-    await db_session.exec(update(Notification), params=rows)
+    await db_session.exec(build_bulk_update(Notification, rows))
     await _finish_reminders(db_session, final_attempts, now)
     _log_failures(final_attempts)
 
@@ -64,12 +66,26 @@ async def _lock_leased_attempts(
 async def _finish_reminders(
     db_session: AsyncSession, final_attempts: Sequence[Attempt], now: datetime
 ) -> None:
-    results_by_reminder_id = {
-        attempt.delivery.notification.reminder_id: attempt.result
-        for attempt in final_attempts
-        if attempt.delivery.notification.reminder_id and attempt.result
-    }
+    results_by_reminder_id = {}
+    unsent_notifications = []
+    for attempt in final_attempts:
+        notification = attempt.delivery.notification
+        if notification.reminder_id and attempt.result:
+            results_by_reminder_id[notification.reminder_id] = attempt.result
+            if not attempt.is_sent:
+                unsent_notifications.append(notification)
     await record_reminder_outcomes(db_session, results_by_reminder_id, now)
+    # A failure releases the guard, so its inbox entry could be followed by another at once.
+    await _delete_notifications(db_session, unsent_notifications)
+
+
+async def _delete_notifications(
+    db_session: AsyncSession, notifications: Sequence[Notification]
+) -> None:
+    if notifications:
+        ids = [notification.id for notification in notifications]
+        await db_session.exec(delete(Notification).where(col(Notification.id).in_(ids)))
+        await publish_inbox_change(db_session, {row.user_id for row in notifications})
 
 
 async def _delete_unregistered_tokens(

@@ -7,7 +7,7 @@ from datetime import datetime
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import aliased, join
-from sqlmodel import and_, case, col, exists, func, or_, select, type_coerce
+from sqlmodel import and_, case, col, func, or_, select, type_coerce
 
 from stumpup.database import build_enum_column
 from stumpup.fixtures.models import Fixture
@@ -31,11 +31,19 @@ _IS_RECIPIENT = and_(
     CAN_BE_REMINDED, col(Attendee.removed_at).is_(None), col(Fixture.cancelled_at).is_(None)
 )
 
+# Not EXISTS, which PostgreSQL can plan as a scan of the whole table when it is inside a CASE.
+_HAS_PAYMENT_DETAILS = (
+    select(PaymentDetails.squad_id)
+    .where(PaymentDetails.squad_id == Squad.id)
+    .correlate(Squad)
+    .scalar_subquery()
+    .is_not(None)
+)
 _IS_PAYMENT_DUE = and_(
     Attendee.availability == Availability.IN,
     Attendee.payment == PaymentState.UNPAID,
     Fixture.fee_pence > 0,
-    exists().where(col(PaymentDetails.squad_id) == Squad.id).correlate(Squad),
+    _HAS_PAYMENT_DETAILS,
 )
 
 _OtherAttendee = aliased(Attendee)

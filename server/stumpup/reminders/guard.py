@@ -6,10 +6,11 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Uuid, literal
-from sqlmodel import any_, col, insert, or_, update
+from sqlmodel import any_, col, or_, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
+from stumpup.bulk_statements import build_bulk_insert
 from stumpup.events.publishing import publish_events
 from stumpup.events.schemas import SquadChangedEvent
 from stumpup.fixtures.models import Fixture
@@ -151,18 +152,11 @@ async def _log_reminders(
                 else ReminderOutcome.SUPPRESSED
             ),
             "previous_reminded_at": recipient.last_reminded_at,
-            "created_at": now,
-            "sent_at": now,
         }
         for recipient in recipients
     ]
-    # Without render_nulls, rows that differ in their null columns are separate statements.
-    result = await db_session.exec(
-        insert(Reminder)
-        .returning(col(Reminder.attendee_id), col(Reminder.id))
-        .execution_options(render_nulls=True),
-        params=rows,
-    )
+    statement = build_bulk_insert(Reminder, rows, created_at=now, sent_at=now)
+    result = await db_session.exec(statement.returning(col(Reminder.attendee_id), col(Reminder.id)))
     return {row.attendee_id: row.id for row in result}
 
 

@@ -3,13 +3,12 @@
 from collections.abc import Collection, Mapping
 from datetime import datetime, timedelta
 
-from sqlmodel import col, delete, select, update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from stumpup.events.publishing import publish_inbox_change
 from stumpup.fixtures.models import Fixture
 from stumpup.ledger.models import Attendee
-from stumpup.notifications.models import Channel, FailureReason, Notification
+from stumpup.notifications.models import Channel, FailureReason
 from stumpup.reminders.eligibility import ATTENDEE_JOIN, build_reminder_kind_expression
 from stumpup.reminders.guard import REMINDER_GUARD_INTERVAL, publish_fixture_changes
 from stumpup.reminders.models import Reminder, ReminderOutcome
@@ -102,10 +101,3 @@ async def _record_failed(
         )
         .values(last_reminded_at=Reminder.previous_reminded_at)
     )
-    # With the guard released, a remaining inbox entry could be followed by another at once.
-    result = await db_session.exec(
-        delete(Notification)
-        .where(col(Notification.reminder_id).in_(reminder_ids))
-        .returning(col(Notification.user_id))
-    )
-    await publish_inbox_change(db_session, set(result.scalars()))

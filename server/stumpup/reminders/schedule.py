@@ -5,9 +5,10 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import col, select, update
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from stumpup.bulk_statements import build_bulk_update
 from stumpup.fixtures.models import Fixture
 from stumpup.squads.models import Squad
 
@@ -53,7 +54,7 @@ async def save_next_reminder_times(
         for fixture_id, next_reminder_at in times_by_fixture_id.items()
     ]
     if rows:
-        await db_session.exec(update(Fixture), params=rows)
+        await db_session.exec(build_bulk_update(Fixture, rows))
 
 
 async def reschedule_squad_reminders(db_session: AsyncSession, squad: Squad, now: datetime) -> None:

@@ -1,5 +1,6 @@
 """Reserves the scheduled reminders that are due. Any number of processes can run it at once."""
 
+import asyncio
 from datetime import datetime
 
 from sqlmodel import col, select
@@ -7,7 +8,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stumpup.context import AppContext
 from stumpup.fixtures.models import Fixture
-from stumpup.ledger.models import Attendee
 from stumpup.reminders.guard import reserve_reminders
 from stumpup.reminders.schedule import (
     calculate_next_reminder_at,
@@ -16,11 +16,19 @@ from stumpup.reminders.schedule import (
 )
 from stumpup.squads.models import Squad
 
-FIXTURE_BATCH_SIZE = 100
+FIXTURE_BATCH_SIZE = 50
+# While PostgreSQL writes one worker's batch, Python prepares another's.
+WORKER_COUNT = 3
 
 
 async def reserve_due_reminders(context: AppContext, batch_size: int = FIXTURE_BATCH_SIZE) -> None:
     """Process every due fixture, `batch_size` fixtures per transaction."""
+    async with asyncio.TaskGroup() as workers:
+        for _ in range(WORKER_COUNT):
+            workers.create_task(_reserve_batches(context, batch_size))
+
+
+async def _reserve_batches(context: AppContext, batch_size: int) -> None:
     while True:
         async with context.session_factory.begin() as db_session:
             fixture_count = await _reserve_batch(db_session, batch_size, context.clock.get_time())
@@ -49,7 +57,7 @@ async def _reserve_batch(db_session: AsyncSession, batch_size: int, now: datetim
             offset_hours_by_fixture_id[fixture_id] = offset_hours
 
     if offset_hours_by_fixture_id:
-        is_due = col(Attendee.fixture_id).in_(offset_hours_by_fixture_id)
+        is_due = col(Fixture.id).in_(offset_hours_by_fixture_id)
         await reserve_reminders(db_session, is_due, now, offset_hours_by_fixture_id)
     await save_next_reminder_times(db_session, next_times_by_fixture_id)
     return len(next_times_by_fixture_id)
