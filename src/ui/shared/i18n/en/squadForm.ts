@@ -1,1 +1,18 @@
-export const squadForm = {} as const;
+export const squadForm = {
+  createTitle: 'New squad',
+  editTitle: 'Edit squad',
+  save: 'Save squad',
+  unnamed: 'Your squad',
+  feePerPlayer: '{{fee}} each',
+  free: 'Free',
+  name: 'Squad name',
+  namePlaceholder: 'e.g. Thursday Fives',
+  nameRequired: 'Give your squad a name.',
+  sport: 'Sport',
+  other: 'Other',
+  otherSport: 'Which sport?',
+  otherSportPlaceholder: 'e.g. Volleyball',
+  sportRequired: 'Type the sport you play.',
+  fee: 'Default fee',
+  feeHint: 'What each player pays for a new fixture. You can change it each time.',
+} as const;
