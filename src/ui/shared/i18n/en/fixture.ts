@@ -1,1 +1,12 @@
-export const fixture = {} as const;
+export const fixture = {
+  attendance: '{{inCount}} in',
+  attendanceOfCapacity: '{{inCount}} of {{capacity}} in',
+  cancelled: 'Fixture cancelled',
+  directions: 'Directions',
+  feePerPlayer: '{{amount}} each',
+  finished: 'Finished',
+  free: 'Free',
+  full: 'Full',
+  notesFromOrganiser: 'Notes from {{organiser}}',
+  ownNotes: 'Your notes',
+} as const;
