@@ -31,7 +31,7 @@ function AddGuestForm({ fixture, onClose }: AddGuestFormProps): ReactNode {
         <Notice
           icon="account-group-outline"
           tone="warning"
-          title={t('guests.add.fullTitle')}
+          title={t('errors.codes.fixture_full')}
           message={t('guests.add.fullMessage')}
         />
       )}

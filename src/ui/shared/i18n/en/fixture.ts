@@ -2,7 +2,6 @@ export const fixture = {
   attendance: '{{inCount}} in',
   attendanceOfCapacity: '{{inCount}} of {{capacity}} in',
   cancelled: 'Fixture cancelled',
-  directions: 'Directions',
   feePerPlayer: '{{amount}} each',
   finished: 'Finished',
   free: 'Free',
