@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -28,31 +28,30 @@ from stumpup.reminders.eligibility import (
 from stumpup.reminders.guard import get_guard_expiry
 from stumpup.squads.models import Membership, PaymentDetails
 
-LEDGER_JOIN = ATTENDEE_JOIN.outerjoin(PaymentDetails)
-LEDGER_COLUMNS = (
-    *ATTENDEE_RESPONSE_COLUMNS,
-    col(Membership.user_id),
-    ATTENDEE_NAME.label("name"),
-    IS_GUEST.label("is_guest"),
-    CAN_BE_REMINDED.label("can_be_reminded"),
-    col(PaymentDetails.reference_hint),
-    REFERENCE_SUFFIX.label("reference_suffix"),
-    CHARGE_PENCE.label("charge_pence"),
-    PAID_PENCE.label("paid_pence"),
+LEDGER_STATEMENT = (
+    select(
+        *ATTENDEE_RESPONSE_COLUMNS,
+        col(Membership.user_id),
+        ATTENDEE_NAME.label("name"),
+        IS_GUEST.label("is_guest"),
+        CAN_BE_REMINDED.label("can_be_reminded"),
+        col(PaymentDetails.reference_hint),
+        REFERENCE_SUFFIX.label("reference_suffix"),
+        CHARGE_PENCE.label("charge_pence"),
+        PAID_PENCE.label("paid_pence"),
+        build_reminder_kind_expression(bindparam("now")).label("reminder_kind"),
+    )
+    .select_from(ATTENDEE_JOIN.outerjoin(PaymentDetails))
+    .where(col(Attendee.fixture_id) == bindparam("fixture_id"), IS_LISTED)
+    .order_by(*LEDGER_ORDER)
 )
 
 
 async def get_ledger(
     db_session: AsyncSession, fixture: Fixture, public_base_url: str, now: datetime
 ) -> LedgerResponse:
-    reminder_kind = build_reminder_kind_expression(now).label("reminder_kind")
     connection = await db_session.connection()
-    result = await connection.execute(
-        select(*LEDGER_COLUMNS, reminder_kind)
-        .select_from(LEDGER_JOIN)
-        .where(col(Attendee.fixture_id) == fixture.id, IS_LISTED)
-        .order_by(*LEDGER_ORDER)
-    )
+    result = await connection.execute(LEDGER_STATEMENT, {"fixture_id": fixture.id, "now": now})
     rows = result.mappings().all()
     collected_pence = sum(row["paid_pence"] for row in rows)
     expected_pence = sum(row["charge_pence"] for row in rows)

@@ -59,7 +59,9 @@ _IS_ANSWER_DUE = and_(
 )
 
 
-def build_reminder_kind_expression(now: datetime) -> ColumnElement[ReminderKind]:
+def build_reminder_kind_expression(
+    now: datetime | ColumnElement[datetime],
+) -> ColumnElement[ReminderKind]:
     """Return the `ReminderKind` that a row is eligible for at `now`, or NULL."""
     is_before_kickoff = col(Fixture.kickoff_at) > now
     kind = case(
