@@ -15,7 +15,6 @@ import uvicorn
 from sqlalchemy import make_url
 
 from dev.app import build_dev_settings, create_dev_app
-from dev.apple_api import intercept_apple_requests
 from dev.databases import (
     create_database_if_missing,
     create_temporary_database,
@@ -84,7 +83,6 @@ async def run_server(port: int, *, is_database_temporary: bool) -> None:
         server_socket = exit_stack.enter_context(open_server_socket(port))
         base_url = f"http://{HOST}:{server_socket.getsockname()[1]}"
         database_url = await prepare_database(exit_stack, is_temporary=is_database_temporary)
-        exit_stack.enter_context(intercept_apple_requests())
         fakes = Fakes()
         smtp_settings = await exit_stack.enter_async_context(run_smtp_sink(fakes.mailbox))
         app = create_dev_app(build_dev_settings(database_url, base_url, smtp_settings), fakes)
