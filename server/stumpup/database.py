@@ -3,7 +3,7 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import BigInteger, Column, Enum, Identity, make_url
+from sqlalchemy import BigInteger, Column, Enum, Identity
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -19,11 +19,13 @@ SQLModel.metadata.naming_convention = {
 
 
 def create_engine(database_url: str) -> AsyncEngine:
-    # hide_parameters keeps tokens and bank details out of logged SQL errors.
     return create_async_engine(
-        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        "postgresql+asyncpg://",
+        # asyncpg parses libpq options such as `sslmode`, which SQLAlchemy's URL would not pass on.
+        connect_args={"dsn": database_url},
         pool_size=10,
         max_overflow=10,
+        # Keeps tokens and bank details out of logged SQL errors.
         hide_parameters=True,
     )
 
