@@ -61,6 +61,11 @@ def validate_multiline(text: str) -> str:
     return "\n".join(validate_single_line(line) for line in text.splitlines())
 
 
+def trim_pasted_text(text: str) -> str:
+    """Return `text` without outer spaces, or the invisible formatting characters that apps add."""
+    return "".join(char for char in text if unicodedata.category(char) != "Cf").strip()
+
+
 def remove_separators(text: str) -> str:
     """Return `text` without any kind of space, dash or invisible formatting character."""
     return "".join(

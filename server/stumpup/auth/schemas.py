@@ -1,5 +1,4 @@
 import re
-import unicodedata
 from typing import Annotated
 
 from pydantic import (
@@ -13,19 +12,15 @@ from pydantic import (
 from pydantic_core import PydanticCustomError
 
 from stumpup.auth.models import SocialProvider
-from stumpup.schemas import ApiSchema, Name, remove_separators
+from stumpup.schemas import ApiSchema, Name, remove_separators, trim_pasted_text
 from stumpup.users.schemas import UserResponse
 
 SIGN_IN_CODE_LENGTH = 6
 
 
 def normalise_email(text: str) -> str:
-    # An address copied from a contact card can carry invisible formatting characters.
-    visible_text = "".join(
-        character for character in text if unicodedata.category(character) != "Cf"
-    )
     try:
-        _, email = validate_email(visible_text.strip())
+        _, email = validate_email(trim_pasted_text(text))
     except PydanticCustomError as error:
         raise PydanticCustomError("email_invalid", "value must be an email address") from error
     # A mail header would decode this as an RFC 2047 encoded word, which can hold a line break.

@@ -1,7 +1,6 @@
 """Normalises and validates payment details as an organiser types or pastes them."""
 
 import re
-import unicodedata
 from typing import Annotated, Self
 
 from pydantic import AfterValidator, Field, HttpUrl, ValidationError, model_validator
@@ -9,7 +8,14 @@ from pydantic_core import PydanticCustomError
 from schwifty import IBAN
 
 from stumpup.request_fields import build_field_error
-from stumpup.schemas import SINGLE_LINE, ApiSchema, Name, limit_text, remove_separators
+from stumpup.schemas import (
+    SINGLE_LINE,
+    ApiSchema,
+    Name,
+    limit_text,
+    remove_separators,
+    trim_pasted_text,
+)
 from stumpup.squads.references import MAX_REFERENCE_LENGTH
 
 MAX_PAYMENT_LINK_LENGTH = 500
@@ -53,8 +59,7 @@ def parse_payment_link(link: str) -> HttpUrl:
 
 
 def normalise_payment_link(text: str) -> str | None:
-    # Chat apps wrap copied links in invisible formatting characters.
-    link = "".join(char for char in text if unicodedata.category(char) != "Cf").strip()
+    link = trim_pasted_text(text)
     if not link:
         return None
     scheme_match = URL_SCHEME_PATTERN.match(link)

@@ -1,30 +1,13 @@
 import asyncio
-import json
 from uuid import uuid4
 
-import asyncpg
 import pytest
 
-from stumpup.events.publishing import EVENT_CHANNEL
 from stumpup.ledger.models import Availability, PaymentEvent, PaymentState
 from stumpup.notifications.models import Notification
+from tests.recorders import record_events
 
 FORM_ID = str(uuid4())
-
-
-@pytest.fixture
-async def squad_events(database_url):
-    """A queue of the published events that name a squad."""
-    events = asyncio.Queue()
-
-    def record_event(connection, process_id, channel, payload):
-        if "squadId" in (event := json.loads(payload)):
-            events.put_nowait(event)
-
-    connection = await asyncpg.connect(database_url)
-    await connection.add_listener(EVENT_CHANNEL, record_event)
-    yield events
-    await connection.close()
 
 
 async def test_claim_creates_claimed_guest_at_current_fee(submit_claim, list_guests):
@@ -54,11 +37,11 @@ async def test_claim_notifies_organiser(submit_claim, factory, organiser):
     assert (notification.user_id, notification.kind) == (organiser.id, "payment_claimed")
 
 
-async def test_claim_publishes_fixture_change(submit_claim, squad_events, fixture):
-    await submit_claim(name="Jay")
+async def test_claim_publishes_fixture_change(submit_claim, database_url, fixture):
+    async with record_events(database_url) as events:
+        await submit_claim(name="Jay")
 
-    event = await asyncio.wait_for(squad_events.get(), timeout=10)
-    assert event["fixtureId"] == str(fixture.id)
+    assert events[-1]["fixtureId"] == str(fixture.id)
 
 
 async def test_guest_is_in_below_capacity(submit_claim, list_guests):
