@@ -1,5 +1,5 @@
 import { createStore, type Store } from '@data/store';
-import type { CalendarEvent, PushPermission, SocialCredential } from '@platform/types';
+import type { CalendarEvent, PushPermission } from '@platform/types';
 
 /** The settings of a fake phone, and a record of what the app did with it. */
 export type DeviceState = {
@@ -14,7 +14,6 @@ export type DeviceState = {
   pushPromptResponse: PushPermission;
   isCalendarAllowed: boolean;
   calendarEvents: Record<string, CalendarEvent>;
-  socialCredential: SocialCredential | null;
   launchUrl: string | null;
   clipboardText: string;
   openedUrls: string[];
@@ -39,7 +38,6 @@ export function createFakeDevice(initialState: Partial<DeviceState> = {}): FakeD
     pushPromptResponse: 'granted',
     isCalendarAllowed: true,
     calendarEvents: {},
-    socialCredential: null,
     launchUrl: null,
     clipboardText: '',
     openedUrls: [],

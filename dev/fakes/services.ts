@@ -16,7 +16,7 @@ function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Un
 /** Returns services that read and write `device`. The preview and Jest both use them. */
 export function createFakeServices(
   device: FakeDevice,
-  { apiBaseUrl, database }: Pick<PlatformServices, 'apiBaseUrl' | 'database'>,
+  hostServices: Pick<PlatformServices, 'apiBaseUrl' | 'database' | 'socialSignIn'>,
 ): PlatformServices {
   const { getState, updateState } = device;
 
@@ -25,8 +25,7 @@ export function createFakeServices(
   }
 
   return {
-    apiBaseUrl,
-    database,
+    ...hostServices,
     appVersion: version,
     backButton: { intercept: listener => addListener(device.backButtonListeners, listener) },
     calendar: {
@@ -85,10 +84,6 @@ export function createFakeServices(
         const text = new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes);
         updateState({ sharedFiles: [...getState().sharedFiles, { fileName, text }] });
       },
-    },
-    socialSignIn: {
-      providers: ['apple', 'google'],
-      requestCredential: async () => getState().socialCredential,
     },
     splashScreen: { hide: () => {} },
     timePicker: { presentation: 'inline', Component: FakeTimePicker },

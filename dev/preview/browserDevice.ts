@@ -5,6 +5,7 @@ import type { Database } from '@platform/types';
 
 import { createFakeDatabase } from '../fakes/database';
 import { createFakeDevice, type FakeDevice } from '../fakes/device';
+import { pollDevRoute, type ServerClock } from './devApi';
 
 const DEVICE_KEY = 'device';
 const DATABASE_KEY = 'database';
@@ -15,6 +16,9 @@ export function openBrowserDevice(): FakeDevice {
   device.subscribe(() => localStorage.setItem(DEVICE_KEY, JSON.stringify(device.getState())));
   window.addEventListener('online', () => device.updateState({ isOnline: true }));
   window.addEventListener('offline', () => device.updateState({ isOnline: false }));
+  pollDevRoute<ServerClock>('clock', ({ now, isFrozen }) =>
+    device.updateState({ frozenAt: isFrozen ? now : null }),
+  );
   return device;
 }
 

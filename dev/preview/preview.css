@@ -60,3 +60,41 @@ body {
   border-radius: 44px;
   box-shadow: 0 0 0 1px #d1d5db;
 }
+
+/* The filter draws the bars black on a light screen, and white on a dark one. */
+.system-bars {
+  position: absolute;
+  inset: 0;
+  backdrop-filter: grayscale(1) invert(1) contrast(20);
+  mask: url('./system-bars.svg');
+  pointer-events: none;
+}
+
+.account-chooser {
+  position: absolute;
+  inset: 0;
+  align-content: center;
+  padding: 24px;
+  background: rgb(17 24 39 / 50%);
+}
+
+.system-banner::after {
+  content: attr(data-message);
+  position: absolute;
+  inset: 56px 16px auto;
+  padding: 12px 16px;
+  border-radius: 16px;
+  background: #374151;
+  color: #fff;
+  font: 13px/18px Manrope-SemiBold;
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+  pointer-events: none;
+  animation: hide 0s 4s forwards;
+}
+
+@keyframes hide {
+  to {
+    visibility: hidden;
+  }
+}
