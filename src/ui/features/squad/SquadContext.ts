@@ -9,3 +9,10 @@ export const SquadContext = createContext<Squad | null>(null);
 export function useCurrentSquad(): Squad {
   return useRequiredContext(SquadContext);
 }
+
+export const OpenInviteSheetContext = createContext<(() => void) | null>(null);
+
+/** `SquadScreen` owns the sheet, so it stays open when a join removes the control that opened it. */
+export function useOpenInviteSheet(): () => void {
+  return useRequiredContext(OpenInviteSheetContext);
+}

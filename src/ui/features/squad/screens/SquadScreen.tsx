@@ -1,13 +1,20 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useSquad } from '@data/queries/squads';
 import type { ScreenProps, SquadTabParams } from '@ui/app/navigation/types';
-import { QueryFallback, Screen, ScreenScrollView } from '@ui/shared/components';
+import { InviteSheet } from '@ui/features/members/components/InviteSheet';
+import {
+  type IconButtonProps,
+  QueryFallback,
+  Screen,
+  ScreenScrollView,
+} from '@ui/shared/components';
 
 import { FixturesSkeleton } from '../components/FixturesSkeleton';
 import { SquadTabBar } from '../components/SquadTabBar';
-import { SquadContext } from '../SquadContext';
+import { OpenInviteSheetContext, SquadContext } from '../SquadContext';
 import { FixturesTab } from './FixturesTab';
 
 const Tabs = createBottomTabNavigator<SquadTabParams>();
@@ -19,6 +26,8 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 }
 
 export function SquadScreen({ route }: ScreenProps<'Squad'>): ReactNode {
+  const { t } = useTranslation();
+  const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(false);
   const squadQuery = useSquad(route.params.squadId);
   const squad = squadQuery.data;
 
@@ -34,13 +43,28 @@ export function SquadScreen({ route }: ScreenProps<'Squad'>): ReactNode {
     );
   }
 
+  const isOrganiser = squad.role === 'organiser';
+  const inviteAction: IconButtonProps = {
+    icon: 'account-plus-outline',
+    label: t('squad.invite'),
+    onPress: () => setIsInviteSheetOpen(true),
+  };
   return (
-    <Screen title={squad.name}>
+    <Screen title={squad.name} action={isOrganiser ? inviteAction : undefined}>
       <SquadContext value={squad}>
-        <Tabs.Navigator backBehavior="none" screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
-          <Tabs.Screen name="Fixtures" component={FixturesTab} />
-        </Tabs.Navigator>
+        <OpenInviteSheetContext value={inviteAction.onPress}>
+          <Tabs.Navigator backBehavior="none" screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
+            <Tabs.Screen name="Fixtures" component={FixturesTab} />
+          </Tabs.Navigator>
+        </OpenInviteSheetContext>
       </SquadContext>
+      {isOrganiser && (
+        <InviteSheet
+          squad={squad}
+          isOpen={isInviteSheetOpen}
+          onClose={() => setIsInviteSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
