@@ -1,0 +1,36 @@
+import type { FixtureSummary, Squad } from './contracts';
+import { sumPence } from './ledger';
+
+/** Orders squads by their next kick-off, and those without a fixture last. */
+export function sortByNextKickoff(squads: Squad[]): Squad[] {
+  const getKickoffAt = (squad: Squad) => squad.nextFixture?.kickoffAt ?? Number.MAX_SAFE_INTEGER;
+  return [...squads].sort((first, second) => getKickoffAt(first) - getKickoffAt(second));
+}
+
+/** Returns whether the user has not answered `fixture` and could still answer "in". */
+export function isAwaitingReply(fixture: FixtureSummary, now: number): boolean {
+  return (
+    fixture.ownAttendee?.availability === 'pending' &&
+    now < fixture.kickoffAt &&
+    fixture.inCount < (fixture.capacity ?? Infinity)
+  );
+}
+
+export function getOwnDebtPence(fixture: FixtureSummary): number {
+  return fixture.ownAttendee?.owedPence ?? 0;
+}
+
+function hasOwnClaim(fixture: FixtureSummary): boolean {
+  return fixture.ownAttendee?.payment === 'claimed';
+}
+
+export function sumOwnClaims(fixtures: FixtureSummary[]): number {
+  return sumPence(fixtures.filter(hasOwnClaim), getOwnDebtPence);
+}
+
+/** Returns the earliest fixture on which the user owes money and has made no claim. */
+export function findFixtureToPay(fixtures: FixtureSummary[]): FixtureSummary | undefined {
+  return fixtures
+    .filter(fixture => getOwnDebtPence(fixture) > 0 && !hasOwnClaim(fixture))
+    .sort((first, second) => first.kickoffAt - second.kickoffAt)[0];
+}
