@@ -4,6 +4,7 @@ import { type ReactNode, use } from 'react';
 import { useCurrentUser } from '@data/queries/currentUser';
 import { UserSessionContext } from '@data/session/context';
 import { usePlatform } from '@platform/context';
+import { PushPermissionSheet } from '@ui/features/notifications/components/PushPermissionSheet';
 import { SyncProblemSheets } from '@ui/features/sync/components/SyncProblemSheets';
 import { SheetHost } from '@ui/shared/components';
 import { colors } from '@ui/shared/theme';
@@ -39,6 +40,7 @@ function SignedInNavigation({ linking }: Pick<ContainerProps, 'linking'>): React
   return (
     <Container key="main" linking={linking}>
       <MainStack />
+      <PushPermissionSheet />
       <SyncProblemSheets />
     </Container>
   );

@@ -7,6 +7,7 @@ export * from './graphics/PitchMarkings';
 export * from './graphics/QrCode';
 export * from './layout/ActionRow';
 export * from './layout/Card';
+export * from './layout/CardSectionList';
 export * from './layout/Flex';
 export * from './layout/HeroCard';
 export * from './layout/ListRow';
