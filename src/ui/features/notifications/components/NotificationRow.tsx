@@ -27,7 +27,9 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
   const { t } = useTranslation();
   const { kind, title, body, createdAt, isRead } = notification;
   const time = formatNotificationTime(createdAt, now);
-  const label = [!isRead && t('notifications.unread'), title, body, time].filter(Boolean).join(', ');
+  const label = [!isRead && t('notifications.unread'), title, body, time]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <Touchable label={label} onPress={onPress}>

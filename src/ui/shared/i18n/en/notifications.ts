@@ -9,7 +9,7 @@ export const notifications = {
   permission: {
     title: 'Never miss a game',
     message:
-      "Get new fixtures, changes and payment reminders on your phone as they happen, instead of by email.",
+      'Get new fixtures, changes and payment reminders on your phone as they happen, instead of by email.',
     allow: 'Turn on notifications',
   },
 } as const;
