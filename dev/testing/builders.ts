@@ -1,3 +1,4 @@
+import type { Action, PendingAction } from '@data/actions/types';
 import type { Fixture, Ledger, LedgerAttendee, Squad, User } from '@domain/contracts';
 
 export const NOW = Date.parse('2027-01-14T12:30Z');
@@ -93,4 +94,26 @@ export function buildLedger(overrides: Partial<Ledger> = {}): Ledger {
     attendees: [buildAttendee()],
     ...overrides,
   };
+}
+
+/** Returns an action on `buildAttendee()`'s row, which by default marks it paid. */
+export function buildAction(overrides: Partial<Action> = {}): Action {
+  const markPaidAction: Action = {
+    type: 'setPayment',
+    squadId: 'squad-1',
+    fixtureId: 'fixture-1',
+    attendeeId: 'attendee-dan',
+    attendeeName: 'Dan Hughes',
+    payment: 'paid',
+    amountPence: 500,
+  };
+  return Object.assign(markPaidAction, overrides);
+}
+
+export function buildPendingActions(...overridesList: Partial<Action>[]): PendingAction[] {
+  return overridesList.map((overrides, index) => ({
+    id: `action-${index}`,
+    action: buildAction(overrides),
+    createdAt: NOW,
+  }));
 }
