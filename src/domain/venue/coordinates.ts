@@ -15,3 +15,9 @@ export function roundDegrees(degrees: number): number {
 export function formatCoordinates({ lat, lng }: Coordinates, separator = ', '): string {
   return [lat, lng].map(roundDegrees).join(separator);
 }
+
+/** Returns the latitude and longitude captured by the first of `patterns` that matches `text`. */
+export function matchCoordinates(text: string, patterns: RegExp[]): Coordinates | null {
+  const match = patterns.map(pattern => pattern.exec(text)).find(Boolean);
+  return match ? { lat: Number(match[1]), lng: Number(match[2]) } : null;
+}
