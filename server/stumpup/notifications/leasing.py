@@ -125,7 +125,7 @@ async def _load_deliveries(
 
 
 def _is_retry_after_cancellation(notification: Notification, fixture: Fixture | None) -> bool:
-    """Return whether `notification` would contradict a cancellation that has overtaken it."""
+    """Return whether `notification` would contradict a cancellation that was enqueued after it."""
     is_cancelled = fixture is not None and fixture.cancelled_at is not None
     is_retry = notification.attempt_count > 1
     return is_cancelled and is_retry and notification.kind in KINDS_SUPERSEDED_BY_CANCELLATION

@@ -119,6 +119,17 @@ async def test_failed_push_is_retried_after_permanent_refusal(
     assert len(push_sender.pushes) == 1
 
 
+async def test_malformed_email_does_not_abort_batch(
+    context, factory, squad, fixture, invitation, mailbox
+):
+    await factory.update_row(invitation, title="Line\nbreak")
+    await commit_call(context, notify_invitation, squad, fixture)
+
+    await deliver_after_delays(context, 0, 1)
+
+    assert len(mailbox.emails) == 1
+
+
 async def test_invitation_is_not_retried_after_cancellation(context, factory, fixture, mailbox):
     mailbox.refusal = TEMPORARY_REFUSAL
     await deliver_notifications(context)

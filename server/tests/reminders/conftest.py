@@ -13,6 +13,13 @@ async def fixture(factory, fixture):
 
 
 @pytest.fixture
+async def reserved_attendee(organiser_client, unpaid_attendee):
+    """An attendee whose payment reminder is in the outbox."""
+    await organiser_client.post(f"/fixtures/{unpaid_attendee.fixture_id}/remind")
+    return unpaid_attendee
+
+
+@pytest.fixture
 def set_offset_hours(clock, fixture):
     """Set the clock to a number of hours from kick-off."""
 

@@ -15,13 +15,6 @@ from tests.delivery_helpers import (
 )
 
 
-@pytest.fixture
-async def reserved_attendee(organiser_client, unpaid_attendee):
-    """An attendee whose payment reminder is in the outbox."""
-    await organiser_client.post(f"/fixtures/{unpaid_attendee.fixture_id}/remind")
-    return unpaid_attendee
-
-
 async def list_outcomes(factory):
     reminders = await factory.list_rows(Reminder)
     return [(row.outcome, row.channel or row.failure_reason) for row in reminders]

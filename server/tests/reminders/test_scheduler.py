@@ -10,6 +10,7 @@ from stumpup.notifications.delivery import deliver_notifications
 from stumpup.reminders.models import Reminder
 from stumpup.reminders.scheduler import reserve_due_reminders
 from stumpup.schemas import serialize_timestamp
+from tests.recorders import record_statements
 
 HOUR = timedelta(hours=1)
 FIRST_HOUR = -50
@@ -149,9 +150,25 @@ async def test_schedule_edit_applies_from_now(run_jobs_at, list_offsets, organis
 async def test_scheduler_processes_every_batch(context, factory, squad):
     await create_due_fixtures(factory, squad, 5)
 
-    await reserve_due_reminders(context, batch_size=2)
+    await reserve_due_reminders(context, batch_size=1)
 
     assert len(await factory.list_rows(Reminder)) == 5
+
+
+async def test_statement_count_does_not_grow_with_recipient_count(
+    context, engine, factory, fixture, set_offset_hours
+):
+    set_offset_hours(-48)
+    with record_statements(engine) as baseline_statements:
+        await reserve_due_reminders(context)
+    set_offset_hours(-24)
+    for last_reminded_at in [None, factory.now] * 3:
+        await factory.create_attendee(fixture, last_reminded_at=last_reminded_at)
+
+    with record_statements(engine) as statements:
+        await reserve_due_reminders(context)
+
+    assert len(statements) == len(baseline_statements)
 
 
 async def test_batch_logs_offset_of_each_fixture(context, factory, squad, set_offset_hours):
