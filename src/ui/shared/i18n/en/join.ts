@@ -1,1 +1,18 @@
-export const join = {} as const;
+export const join = {
+  title: 'Join a squad',
+  code: 'Invite code',
+  codeHint: 'Type the 8 characters, or paste the whole link.',
+  codeMalformed: 'An invite code has 8 letters and numbers.',
+  emptyTitle: 'Find your squad',
+  emptyMessage: 'Look for the invite in your group chat, or ask your organiser for the code.',
+  invalidTitle: 'No squad has this code',
+  invalidMessage: 'Check it for typos, or ask your organiser for the latest invite.',
+  offlineTitle: 'Joining needs a connection',
+  offlineMessage: "We'll check this code as soon as you're back online.",
+  organisedBy: 'Organised by {{name}}',
+  memberCount_one: '1 member',
+  memberCount_other: '{{count}} members',
+  alreadyMember: "You're already in this squad.",
+  submit: 'Join',
+  openSquad: 'Open squad',
+} as const;
