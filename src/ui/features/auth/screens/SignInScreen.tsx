@@ -1,7 +1,53 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen } from '@ui/shared/components';
+import { useSignInMutation } from '@data/queries/signIn';
+import { useSessionManager } from '@data/session/context';
+import { useStoreState } from '@data/store';
+import { Column, Notice, Screen } from '@ui/shared/components';
+import { colors, radii, spacing } from '@ui/shared/theme';
+
+import { AnchoredScrollView } from '../components/AnchoredScrollView';
+import { EmailForm } from '../components/EmailForm';
+import { SIGN_IN_HEADER_STYLE, SignInHero } from '../components/SignInHero';
+import { SocialButtons } from '../components/SocialButtons';
 
 export function SignInScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sessionState = useStoreState(useSessionManager().stateStore);
+  const mutation = useSignInMutation();
+
+  const footer = (
+    <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
+      <SocialButtons mutation={mutation} />
+    </View>
+  );
+  return (
+    <Screen headerStyle={SIGN_IN_HEADER_STYLE} hasTopBar={false}>
+      <AnchoredScrollView footer={footer} style={styles.content}>
+        <SignInHero />
+        <Column gap="md" style={styles.panel}>
+          {sessionState.status === 'expired' && (
+            <Notice icon="lock-clock" tone="warning" message={t('auth.sessionExpired')} />
+          )}
+          <EmailForm mutation={mutation} />
+        </Column>
+      </AnchoredScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  panel: {
+    padding: spacing.xl,
+    paddingBottom: spacing.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  footer: { paddingHorizontal: spacing.xl, backgroundColor: colors.surface },
+});

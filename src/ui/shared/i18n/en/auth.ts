@@ -1,1 +1,40 @@
-export const auth = {} as const;
+export const auth = {
+  appName: 'Stump Up',
+  headline: 'Match fees,\nwithout the chasing.',
+  introduction: "See who's in and who's paid. Players pay you directly, with no commission.",
+  sessionExpired: "You've been signed out. Sign in again to pick up where you left off.",
+  waitingForConnection: 'Waiting for a connection',
+  continue: 'Continue',
+  email: {
+    label: 'Email',
+    placeholder: 'you@example.com',
+    hint: "We'll email you a 6-digit code. No password needed.",
+    required: 'Enter your email address.',
+    invalid: "That isn't a full email address. Check it for typos.",
+    submit: 'Email me a code',
+  },
+  social: {
+    separator: 'or',
+    apple: 'Continue with Apple',
+    google: 'Continue with Google',
+  },
+  code: {
+    title: 'Check your email',
+    sentTo: 'Enter the code we sent to',
+    lifetime: 'It lasts 10 minutes.',
+    label: '6-digit code',
+    incomplete: 'Enter all 6 digits.',
+    incorrect_zero: "That code isn't right. No attempts left, so ask for a new one.",
+    incorrect_one: "That code isn't right. 1 attempt left.",
+    incorrect_other: "That code isn't right. {{count}} attempts left.",
+    resend: 'Send a new code',
+    resendCountdown: 'Send a new code in 0:{{seconds}}',
+    resending: 'Sending a new code…',
+    resent: 'New code sent. Use the latest email.',
+  },
+  name: {
+    title: "What's your name?",
+    message: "It's how your squad sees you, and how your organiser matches your payments.",
+    switchAccount: 'Use a different account',
+  },
+} as const;
