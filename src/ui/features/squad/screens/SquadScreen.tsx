@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useSquad } from '@data/queries/squads';
 import type { ScreenProps, SquadTabParams } from '@ui/app/navigation/types';
 import { InviteSheet } from '@ui/features/members/components/InviteSheet';
+import { MembersTab } from '@ui/features/members/screens/MembersTab';
+import { SettingsTab } from '@ui/features/settings/screens/SettingsTab';
 import {
   type IconButtonProps,
   QueryFallback,
@@ -55,6 +57,8 @@ export function SquadScreen({ route }: ScreenProps<'Squad'>): ReactNode {
         <OpenInviteSheetContext value={inviteAction.onPress}>
           <Tabs.Navigator backBehavior="none" screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
             <Tabs.Screen name="Fixtures" component={FixturesTab} />
+            <Tabs.Screen name="Members" component={MembersTab} />
+            <Tabs.Screen name="Settings" component={SettingsTab} />
           </Tabs.Navigator>
         </OpenInviteSheetContext>
       </SquadContext>
