@@ -9,7 +9,6 @@ import type { Tone } from '@ui/shared/theme';
 type Appearance = { icon: IconName; tone: Tone };
 
 const APPEARANCES = {
-  cancelled: { icon: 'calendar-remove', tone: 'error' },
   notInvited: { icon: 'account-clock-outline', tone: 'neutral' },
   removed: { icon: 'account-off-outline', tone: 'warning' },
   in: { icon: 'check', tone: 'success' },
@@ -19,7 +18,7 @@ const APPEARANCES = {
 
 export function describeReplyRestriction(
   fixture: Fixture,
-  restriction: ReplyRestriction,
+  restriction: Exclude<ReplyRestriction, 'cancelled'>,
 ): Appearance & { title: string; message: string } {
   const organiser = getFirstName(fixture.organiserName);
   if (restriction !== 'kickedOff') {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Text, Touchable } from '@ui/shared/components';
+import { Icon, Row, Text, Touchable } from '@ui/shared/components';
 import { useCopyText } from '@ui/shared/hooks/useCopyText';
 import { heights, spacing } from '@ui/shared/theme';
 
@@ -19,12 +19,14 @@ export function PaymentFieldRow({ name, value, formattedValue }: PaymentField): 
       onPress={() => copyText(label, value)}
       style={styles.row}
     >
-      <Text variant="caption" color="textSecondary" style={styles.label}>
-        {label}
-      </Text>
-      <Text variant="label" align="right" isTabular style={styles.value}>
-        {formattedValue}
-      </Text>
+      <Row isFlexible canWrap justify="space-between" style={styles.texts}>
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+        <Text variant="label" isTabular style={styles.value}>
+          {formattedValue}
+        </Text>
+      </Row>
       <Icon name="content-copy" size={20} color="primary" />
     </Touchable>
   );
@@ -39,6 +41,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: 14,
   },
-  label: { maxWidth: '42%' },
-  value: { flex: 1 },
+  texts: { rowGap: 0 },
+  value: { maxWidth: '100%' },
 });

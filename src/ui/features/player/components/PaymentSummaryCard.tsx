@@ -68,11 +68,8 @@ export function PaymentSummaryCard({ fixture, payment }: PaymentSummaryCardProps
         />
       )}
       {hasDetails && isExpanded && (
-        // The prefilled link carries `owedPence`, from which a claimed amount is not deducted.
-        <PaymentInstructionsPanel
-          fixture={fixture}
-          isLinkPrefilled={status !== 'claimedBelowFee'}
-        />
+        // The prefilled link carries the whole fee, which only a premature claim leaves to send.
+        <PaymentInstructionsPanel fixture={fixture} isLinkPrefilled={status === 'claimed'} />
       )}
     </CardList>
   );

@@ -9,7 +9,10 @@ import { spacing } from '@ui/shared/theme';
 import { describeReplyRestriction } from '../describeReplyRestriction';
 import { PlayersInButton } from './PlayersInButton';
 
-type ReplyRestrictionCardProps = { fixture: Fixture; restriction: ReplyRestriction };
+type ReplyRestrictionCardProps = {
+  fixture: Fixture;
+  restriction: Exclude<ReplyRestriction, 'cancelled'>;
+};
 
 export function ReplyRestrictionCard({
   fixture,
@@ -29,9 +32,7 @@ export function ReplyRestrictionCard({
           </Text>
         </Column>
       </Row>
-      {restriction !== 'cancelled' && fixture.inCount > 0 && (
-        <PlayersInButton fixture={fixture} variant="row" />
-      )}
+      {fixture.inCount > 0 && <PlayersInButton fixture={fixture} variant="row" />}
     </CardList>
   );
 }

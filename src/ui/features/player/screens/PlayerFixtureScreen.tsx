@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePaymentInstructionsCleanup } from '@data/queries/revokedPaymentInstructions';
 import type { Fixture } from '@domain/contracts';
-import { getReplyRestriction, type PlayerPaymentStatus } from '@domain/playerStatus';
+import type { PlayerPaymentStatus } from '@domain/playerStatus';
 import { FixtureHero, getFixtureHeaderStyle } from '@ui/features/fixture/components/FixtureHero';
 import { FixtureNotes } from '@ui/features/fixture/components/FixtureNotes';
 import { VenueCard } from '@ui/features/venue/components/VenueCard';
@@ -12,10 +12,10 @@ import { type IconButtonProps, Screen, ScreenScrollView } from '@ui/shared/compo
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 
 import { AmountDueCard } from '../components/AmountDueCard';
-import { AvailabilityCard } from '../components/AvailabilityCard';
 import { ClaimFooter } from '../components/ClaimFooter';
+import { OtherFixturesFooter } from '../components/OtherFixturesFooter';
 import { PaymentSummaryCard } from '../components/PaymentSummaryCard';
-import { ReplyRestrictionCard } from '../components/ReplyRestrictionCard';
+import { ReplyCard } from '../components/ReplyCard';
 import { describePlayerPayment } from '../describePlayerPayment';
 
 const AMOUNT_DUE_STATUSES: PlayerPaymentStatus[] = ['unpaid', 'underpaid', 'payableInAdvance'];
@@ -26,7 +26,7 @@ export function PlayerFixtureScreen({ fixture }: { fixture: Fixture }): ReactNod
   const addToCalendar = useAddToCalendar(fixture);
   usePaymentInstructionsCleanup(fixture);
 
-  const restriction = getReplyRestriction(fixture, now);
+  const isCancelled = fixture.status === 'cancelled';
   const payment = describePlayerPayment(fixture, now);
   const PaymentCard =
     payment && AMOUNT_DUE_STATUSES.includes(payment.status) ? AmountDueCard : PaymentSummaryCard;
@@ -43,15 +43,13 @@ export function PlayerFixtureScreen({ fixture }: { fixture: Fixture }): ReactNod
       action={fixture.status === 'scheduled' ? calendarAction : undefined}
     >
       <ScreenScrollView hero={<FixtureHero fixture={fixture} />}>
-        {restriction && <ReplyRestrictionCard fixture={fixture} restriction={restriction} />}
-        {!restriction && fixture.ownAttendee && (
-          <AvailabilityCard fixture={fixture} attendee={fixture.ownAttendee} />
-        )}
+        <ReplyCard fixture={fixture} now={now} />
         {payment && <PaymentCard fixture={fixture} payment={payment} />}
         <FixtureNotes fixture={fixture} />
-        <VenueCard fixture={fixture} />
+        {!isCancelled && <VenueCard fixture={fixture} />}
       </ScreenScrollView>
       {payment && <ClaimFooter fixture={fixture} payment={payment} />}
+      {isCancelled && <OtherFixturesFooter squadId={fixture.squadId} />}
     </Screen>
   );
 }

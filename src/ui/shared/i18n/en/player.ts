@@ -15,11 +15,12 @@ export const player = {
     placesLeft_one: '{{attendance}} · 1 place left',
     placesLeft_other: '{{attendance}} · {{count}} places left',
   },
+  cancellation: {
+    title: "This one's off",
+    message: "{{organiser}} cancelled it, so there's nothing to pay.",
+    seeOtherFixtures: 'See other fixtures',
+  },
   restriction: {
-    cancelled: {
-      title: "This one's off",
-      message: "{{organiser}} cancelled it, so there's nothing to pay.",
-    },
     notInvited: {
       title: "You weren't on this fixture",
       message: 'It kicked off before you joined the squad.',
@@ -73,7 +74,7 @@ export const player = {
     openLink: 'Open payment link',
     offline: "The payment details will load as soon as you're back online.",
     missingTitle: 'No payment details yet',
-    missingMessage: "They'll appear here as soon as {{organiser}} adds them.",
+    missingMessage: "They'll be here once {{organiser}} adds them.",
     amount: { label: 'Amount', copy: 'Copy amount, {{value}}' },
     accountName: { label: 'Account name', copy: 'Copy account name, {{value}}' },
     sortCode: { label: 'Sort code', copy: 'Copy sort code, {{value}}' },
