@@ -156,6 +156,7 @@ test('removal from a fixture deletes its bank details from the screen and the de
   });
   await server.setClock(KICKOFF_TIME + DAY_MS);
   const page = await openApp(players[0], `/f/${fixture.id}`);
+  await expect(page.getByText(ACCOUNT_NUMBER)).toBeVisible();
   await expect.poll(() => readStoredQueryCache(page)).toContain(ACCOUNT_NUMBER);
   // A 403 from this route would also delete the cached details.
   await page.route('**/payment-details', route => route.abort());

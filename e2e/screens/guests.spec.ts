@@ -1,5 +1,13 @@
-import { checkScreen, createScenario, DAY_MS, expect, KICKOFF_TIME, test } from '../support';
-import { addGuests, getGuestUrl } from '../support/guests';
+import {
+  checkScreen,
+  createFixture,
+  createScenario,
+  DAY_MS,
+  expect,
+  KICKOFF_TIME,
+  test,
+} from '../support';
+import { addGuests, getGuestUrl, openAddGuestSheet, submitGuestClaim } from '../support/guests';
 
 test('the Guest QR in each fixture state', async ({ server, openApp }) => {
   const { organiser, fixture } = await createScenario(server);
@@ -36,9 +44,7 @@ test('the guest page in each state', async ({ server, page }) => {
   }
 
   await checkState('open', 'Pay Alex directly');
-  await page.getByLabel('Your name (optional)').fill('Tom');
-  await page.getByRole('button', { name: "I've paid" }).click();
-  await page.waitForURL(/claim=/);
+  await submitGuestClaim(page, 'Tom');
   await checkState('confirmation', 'Thanks, Tom', page.url());
   await addGuests(organiser, fixture, ['Raj']);
   await checkState('full', 'Fixture full');
@@ -49,4 +55,34 @@ test('the guest page in each state', async ({ server, page }) => {
   await organiser.sendRequest('POST', `/fixtures/${fixture.id}/cancel`);
   await checkState('cancelled', 'Fixture cancelled');
   await checkState('unknown-link', "This link doesn't work", guestUrl.slice(0, -1));
+});
+
+test('the Add guest sheet with recent guests', async ({ server, openApp }) => {
+  const { organiser, squad, fixture } = await createScenario(server);
+  await addGuests(organiser, fixture, [
+    'Tom Baker',
+    "Dan's brother",
+    'Raj',
+    'Maximiliana Featherstonehaugh-Montgomery',
+  ]);
+  const nextFixture = await createFixture(organiser, squad, { kickoffAt: KICKOFF_TIME + DAY_MS });
+  const page = await openApp(organiser, `/f/${nextFixture.id}`);
+
+  const sheet = await openAddGuestSheet(page);
+
+  await expect(sheet.getByRole('button', { name: 'Raj' })).toBeVisible();
+  await checkScreen(page, 'guests-add');
+});
+
+test('the Add guest sheet with a duplicate name on a full fixture', async ({ server, openApp }) => {
+  const { organiser, fixture } = await createScenario(server, { fixture: { capacity: 2 } });
+  await addGuests(organiser, fixture, ['Tom', 'Raj']);
+  const page = await openApp(organiser, `/f/${fixture.id}`);
+  const sheet = await openAddGuestSheet(page);
+
+  await sheet.getByLabel("Guest's name").fill('tom');
+  await sheet.getByRole('button', { name: 'Add guest' }).click();
+
+  await expect(sheet.getByRole('alert')).toContainText('You already have a guest with that name');
+  await checkScreen(page, 'guests-add-error');
 });

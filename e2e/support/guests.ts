@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
 
 import type { Fixture, LedgerAttendee } from '@domain/contracts';
 
@@ -21,4 +22,16 @@ export async function addGuests(organiser: Account, fixture: Fixture, names: str
       name,
     });
   }
+}
+
+/** Submits the guest page's form, and waits for the confirmation. */
+export async function submitGuestClaim(page: Page, name: string) {
+  await page.getByLabel('Your name (optional)').fill(name);
+  await page.getByRole('button', { name: "I've paid" }).click();
+  await page.getByRole('heading', { name: `Thanks, ${name}` }).waitFor();
+}
+
+export async function openAddGuestSheet(page: Page) {
+  await page.getByRole('button', { name: 'Add guest' }).click();
+  return page.getByRole('dialog', { name: 'Add guest' });
 }
