@@ -64,3 +64,17 @@ test('Pay opens a past fixture that the player has not paid for', async ({ serve
 
   await expect(page).toHaveURL(`/f/${fixture.id}`);
 });
+
+test('two taps from Home confirm a claim on the next fixture', async ({ server, openApp }) => {
+  const { organiser } = await createScenario(server, {
+    players: [{ name: 'Dan Hughes', availability: 'in', payment: 'claimed' }],
+  });
+  const page = await openApp(organiser);
+
+  await page.getByRole('button', { name: 'Next fixture' }).click();
+  await page.getByRole('checkbox', { name: 'Mark Dan Hughes paid' }).click();
+
+  await expect
+    .poll(() => organiser.sendRequest('GET', '/squads'))
+    .toMatchObject([{ owedPence: 0, claimCount: 0 }]);
+});

@@ -32,6 +32,21 @@ async function sendReminder({ organiser, fixture, attendees }) {
   return (await organiser.sendRequest('GET', `/fixtures/${fixture.id}/reminders`)).reminders[0];
 }
 
+test('permission is requested on the Squad screen after joining a first squad', async ({
+  server,
+  openApp,
+}) => {
+  const { organiser, squad } = await createScenario(server, { players: [] });
+  const { code } = await organiser.sendRequest('GET', `/squads/${squad.id}/invite`);
+  const player = await server.createAccount('Dan Hughes');
+  const page = await openApp(player, `/join/${code}`, { pushPermission: 'undetermined' });
+
+  await page.getByRole('button', { name: 'Join', exact: true }).click();
+
+  await expect(getPermissionSheet(page)).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(`/squads/${squad.id}`));
+});
+
 test('with permission granted, a reminder is pushed to the device', async ({ server, openApp }) => {
   const scenario = await createScenario(server);
   const page = await openApp(scenario.players[0], '/', { pushPermission: 'undetermined' });
@@ -43,6 +58,18 @@ test('with permission granted, a reminder is pushed to the device', async ({ ser
   expect(await server.sendRequest('GET', '/dev/pushes')).toContainEqual(
     expect.objectContaining({ token: pushToken, title: 'Are you playing?' }),
   );
+});
+
+test("a push's link opens its fixture", async ({ server, openApp }) => {
+  const scenario = await createScenario(server);
+  const page = await openApp(scenario.players[0], '/', { pushPermission: 'undetermined' });
+  await grantPermission(page);
+  await sendReminder(scenario);
+  const pushes = await server.sendRequest('GET', '/dev/pushes');
+
+  await page.goto(pushes.at(-1).data.url.replace('stumpup://', '/'));
+
+  await expect(page.getByText(scenario.fixture.venueName).first()).toBeVisible();
 });
 
 test('with permission denied, a reminder is emailed', async ({ server, openApp }) => {

@@ -11,6 +11,7 @@ import {
   savePaymentDetails,
   test,
   updateAttendees,
+  updateDeviceState,
 } from '../support';
 
 /** Creates another squad of `organiser`, with `player` on a fixture in three days. */
@@ -86,4 +87,19 @@ test('Home without squads', async ({ server, openApp }) => {
 
   await expect(page.getByRole('heading', { name: 'No squads yet' })).toBeVisible();
   await checkScreen(page, 'home-empty');
+});
+
+test('Home offline, with a squad that is waiting to sync', async ({ server, openApp }) => {
+  const organiser = await server.createAccount('Alex Doyle');
+  await createSquad(organiser);
+  const page = await openApp(organiser);
+  await page.getByRole('button', { name: 'Create squad' }).click();
+  await updateDeviceState(page, { isOnline: false });
+
+  await page.getByRole('textbox', { name: 'Squad name' }).fill('Sunday Hoops');
+  await page.getByRole('textbox', { name: 'Default fee' }).fill('4');
+  await page.getByRole('button', { name: 'Save squad' }).click();
+
+  await expect(page.getByText('Waiting to sync')).toBeVisible();
+  await checkScreen(page, 'home-offline');
 });

@@ -1,3 +1,4 @@
+import { isFixtureFull } from './attendance';
 import type { FixtureSummary, Squad } from './contracts';
 import { sumPence } from './ledger';
 
@@ -12,7 +13,7 @@ export function isAwaitingReply(fixture: FixtureSummary, now: number): boolean {
   return (
     fixture.ownAttendee?.availability === 'pending' &&
     now < fixture.kickoffAt &&
-    fixture.inCount < (fixture.capacity ?? Infinity)
+    !isFixtureFull(fixture)
   );
 }
 

@@ -10,6 +10,15 @@ describe('groupReminders', () => {
     expect(groupReminders(reminders)).toMatchObject([{ reminders }]);
   });
 
+  it('orders a group by name', () => {
+    const reminders = [buildReminder({ name: 'Owen' }), buildReminder({ name: 'Dan' })];
+
+    expect(groupReminders(reminders)[0]?.reminders.map(({ name }) => name)).toEqual([
+      'Dan',
+      'Owen',
+    ]);
+  });
+
   it.each([
     ['minute', { createdAt: NOW + 60_000 }],
     ['trigger', { offsetHours: -24 }],

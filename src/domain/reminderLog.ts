@@ -11,7 +11,7 @@ export type ScheduleStep = { offsetHours: number; status: ScheduleStepStatus };
 
 type DueTime = ReminderLog['schedule'][number];
 
-/** Groups adjacent reminders that have the same trigger and were created in the same minute. */
+/** Groups adjacent reminders of the same trigger and minute, and orders each group by name. */
 export function groupReminders(reminders: Reminder[]): ReminderGroup[] {
   const groups: ReminderGroup[] = [];
   for (const reminder of reminders) {
@@ -22,6 +22,9 @@ export function groupReminders(reminders: Reminder[]): ReminderGroup[] {
     } else {
       groups.push({ createdAt, offsetHours, reminders: [reminder] });
     }
+  }
+  for (const group of groups) {
+    group.reminders.sort((first, second) => first.name.localeCompare(second.name));
   }
   return groups;
 }

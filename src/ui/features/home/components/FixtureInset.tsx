@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { FixtureSummary } from '@domain/contracts';
+import { describeAttendance, describeFee } from '@ui/features/fixture/describeFixture';
 import { Column, IconTile, PaymentBar, Row, Text, Touchable } from '@ui/shared/components';
 import { formatRelativeDateTime } from '@ui/shared/format/dates';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
@@ -14,8 +15,8 @@ export function NextFixtureInset({ fixture }: { fixture: FixtureSummary }): Reac
   const navigation = useNavigation();
   const counts = fixture.feePence > 0 ? fixture.ledgerSummary : null;
   const kickoff = formatRelativeDateTime(fixture.kickoffAt, useCurrentTime());
-  const attendance = t('home.inCount', { count: fixture.inCount });
-  const payments = counts ? t('home.paidCount', { count: counts.paidCount }) : t('home.free');
+  const attendance = describeAttendance(fixture);
+  const payments = counts ? t('home.paidCount', { count: counts.paidCount }) : describeFee(fixture);
 
   return (
     <Touchable

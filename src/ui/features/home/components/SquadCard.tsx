@@ -19,10 +19,12 @@ import { formatRelativeDateTime } from '@ui/shared/format/dates';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import { getSportStyle } from '@ui/shared/theme/sports';
 
-type SquadSummaryProps = { squad: Squad | NewSquad; subtitle: string; badge: ReactNode };
+import { SquadSyncBadge } from './SquadSyncBadge';
 
-/** `badge` wraps below the texts where it would otherwise squeeze them. */
-function SquadSummary({ squad, subtitle, badge }: SquadSummaryProps): ReactNode {
+type SquadSummaryProps = { squad: Squad | NewSquad; subtitle: string; children: ReactNode };
+
+/** The badges in `children` wrap below the texts when one line cannot hold both. */
+function SquadSummary({ squad, subtitle, children }: SquadSummaryProps): ReactNode {
   return (
     <Row gap="md" style={styles.summary}>
       <IconTile icon={getSportStyle(squad.sport).icon} />
@@ -35,7 +37,7 @@ function SquadSummary({ squad, subtitle, badge }: SquadSummaryProps): ReactNode 
             {subtitle}
           </Text>
         </Column>
-        {badge}
+        {children}
       </Row>
     </Row>
   );
@@ -62,7 +64,10 @@ export function SquadCard({ squad, balance, children }: SquadCardProps): ReactNo
         label={[squad.name, subtitle, balance.label].join(', ')}
         onPress={() => navigation.navigate('Squad', { squadId: squad.id, screen: 'Fixtures' })}
       >
-        <SquadSummary squad={squad} subtitle={subtitle} badge={<Badge {...balance} />} />
+        <SquadSummary squad={squad} subtitle={subtitle}>
+          <Badge {...balance} />
+          <SquadSyncBadge squadId={squad.id} />
+        </SquadSummary>
       </Touchable>
       {children}
     </CardList>
@@ -72,7 +77,9 @@ export function SquadCard({ squad, balance, children }: SquadCardProps): ReactNo
 export function UnsyncedSquadCard({ squad }: { squad: NewSquad }): ReactNode {
   return (
     <CardList>
-      <SquadSummary squad={squad} subtitle={squad.sport} badge={<SyncBadge />} />
+      <SquadSummary squad={squad} subtitle={squad.sport}>
+        <SyncBadge />
+      </SquadSummary>
     </CardList>
   );
 }

@@ -17,6 +17,7 @@ import {
 import { getSportStyle } from '@ui/shared/theme/sports';
 
 import { NextFixtureInset, NoFixtureInset } from './FixtureInset';
+import { SquadSyncBadge } from './SquadSyncBadge';
 
 function SquadTitle({ squad }: { squad: Squad }): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ function SquadTitle({ squad }: { squad: Squad }): ReactNode {
           <Text variant="heading" color="onHeader" numberOfLines={2}>
             {squad.name}
           </Text>
-          <Text variant="caption" color="onHeaderSecondary">
+          <Text variant="caption" color="onHeaderSecondary" numberOfLines={2}>
             {subtitle}
           </Text>
         </Column>
@@ -64,6 +65,7 @@ function AmountOwed({ squad }: { squad: Squad }): ReactNode {
           </Text>
         </Column>
         {claimsText && <Badge label={claimsText} tone="warning" />}
+        <SquadSyncBadge squadId={squad.id} />
       </Row>
     </Touchable>
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Reminder } from '@domain/contracts';
-import { Avatar, Badge, ListRow } from '@ui/shared/components';
+import { Avatar, Badge, Column, Row, Text } from '@ui/shared/components';
 
 import { describeOutcomeReason } from '../describeReminders';
 
@@ -20,13 +20,30 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const outcomeLabel = t(`reminders.outcome.${outcome}`);
   const reason = describeOutcomeReason(reminder);
   return (
-    <View accessible role="group" aria-label={[reminder.name, outcomeLabel, reason].join(', ')}>
-      <ListRow
-        leading={<Avatar id={reminder.userId ?? reminder.attendeeId} name={reminder.name} />}
-        title={reminder.name}
-        subtitle={reason}
-        trailing={<Badge label={outcomeLabel} tone={TONES_BY_OUTCOME[outcome]} />}
-      />
-    </View>
+    <Row
+      accessible
+      role="group"
+      aria-label={[reminder.name, outcomeLabel, reason].join(', ')}
+      gap="md"
+      style={styles.row}
+    >
+      <Avatar id={reminder.userId ?? reminder.attendeeId} name={reminder.name} />
+      <Column isFlexible>
+        <Row>
+          <Text variant="label" numberOfLines={2} style={styles.name}>
+            {reminder.name}
+          </Text>
+          <Badge label={outcomeLabel} tone={TONES_BY_OUTCOME[outcome]} />
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {reason}
+        </Text>
+      </Column>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 10, paddingHorizontal: 14 },
+  name: { flex: 1, minWidth: 0 },
+});

@@ -19,9 +19,7 @@ export const home = {
   nextFixture: 'Next fixture',
   noFixture: 'No fixture coming up',
   addFixture: 'Add one and invite the squad',
-  inCount: '{{count}} in',
   paidCount: '{{count}} paid',
-  free: 'Free',
   balance: {
     allPaid: 'All paid',
     owedToYou: '{{amount}} owed',

@@ -38,8 +38,8 @@ export const reminders = {
   guardNote:
     'Nobody is reminded about this fixture twice within 12 hours, by you or automatically.',
   emptyTitle: 'No reminders yet',
-  emptyMessage: 'Each one will be listed here, with how it was sent.',
-  endedEmptyTitle: 'No reminders were sent',
+  emptyMessage: 'Reminders to reply or pay will be listed here, with what happened to each one.',
+  endedEmptyTitle: 'Nothing was sent',
   endedEmptyMessage: 'Nobody was reminded about this fixture.',
   openFixture: 'Back to the fixture',
 } as const;
