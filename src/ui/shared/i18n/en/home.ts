@@ -20,6 +20,7 @@ export const home = {
   noFixture: 'No fixture coming up',
   addFixture: 'Add one and invite the squad',
   paidCount: '{{count}} paid',
+  unsyncedChanges: 'Changes to sync',
   balance: {
     allPaid: 'All paid',
     owedToYou: '{{amount}} owed',
