@@ -64,7 +64,7 @@ test('map pin sheet', async ({ server, openApp }) => {
   await checkScreen(page, 'fixtureForm-pin');
 
   await pinInput.fill('https://maps.app.goo.gl/Xy12AbC');
-  await expect(page.getByRole('alert')).toContainText("Short links don't hold coordinates");
+  await expect(page.getByRole('alert')).toContainText('A short link holds no coordinates');
   await checkScreen(page, 'fixtureForm-pin-short-link');
 
   await pinInput.fill('https://www.google.com/maps/@53.8155,-1.6017,17z');

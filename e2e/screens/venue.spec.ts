@@ -17,6 +17,8 @@ for (const state of STATES) {
     await expect(page.getByText(fixture.venueAddress)).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
 
+    // The scroll offset that reaches the card on the smallest screen reaches it on the others.
+    await page.setViewportSize({ width: 320, height: 640 });
     await page
       .getByRole('button', { name: 'Directions to' })
       .evaluate(button => button.scrollIntoView({ block: 'center' }));

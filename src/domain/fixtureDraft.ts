@@ -1,10 +1,9 @@
 import { addDays } from 'date-fns/addDays';
-import { addWeeks } from 'date-fns/addWeeks';
-import { differenceInWeeks } from 'date-fns/differenceInWeeks';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { FixtureChanges, FixtureSummary, NewFixture, Squad } from './contracts';
+import { buildRepeatedFixture } from './fixtureList';
 
 export const CAPACITY_RANGE = { min: 2, max: 40 };
 export const DURATION_RANGE = { min: 5, max: 720 };
@@ -17,31 +16,22 @@ export type FixtureDraft = Required<Omit<NewFixture, 'id'>>;
 
 type NotifyingFields = Pick<FixtureDraft, (typeof NOTIFYING_FIELDS)[number]>;
 
-/** Returns the first weekly repeat of `lastFixture` after `now`, or else tomorrow evening. */
-function calculateDefaultKickoff(lastFixture: FixtureSummary | undefined, now: number): number {
-  if (lastFixture === undefined) {
-    return setHours(startOfDay(addDays(now, 1)), DEFAULT_KICKOFF_HOUR).getTime();
-  }
-  const elapsedWeekCount = Math.max(0, differenceInWeeks(now, lastFixture.kickoffAt));
-  return addWeeks(lastFixture.kickoffAt, elapsedWeekCount + 1).getTime();
-}
-
-/** Returns the defaults of a new fixture. `fixtures` must be ordered latest first. */
+/** Returns the weekly repeat of the squad's last fixture, or else a blank one tomorrow evening. */
 export function buildDefaultDraft(
   squad: Squad,
   fixtures: FixtureSummary[],
   now: number,
 ): FixtureDraft {
-  const lastFixture = fixtures.find(({ status }) => status !== 'cancelled');
   return {
-    venueName: lastFixture?.venueName ?? '',
-    venueAddress: lastFixture?.venueAddress ?? '',
-    lat: lastFixture?.lat ?? null,
-    lng: lastFixture?.lng ?? null,
-    kickoffAt: calculateDefaultKickoff(lastFixture, now),
-    durationMin: lastFixture?.durationMin ?? DEFAULT_DURATION_MIN,
+    venueName: '',
+    venueAddress: '',
+    lat: null,
+    lng: null,
+    kickoffAt: setHours(startOfDay(addDays(now, 1)), DEFAULT_KICKOFF_HOUR).getTime(),
+    durationMin: DEFAULT_DURATION_MIN,
+    capacity: null,
+    ...buildRepeatedFixture(fixtures, now),
     feePence: squad.defaultFeePence,
-    capacity: lastFixture?.capacity ?? null,
     notes: '',
   };
 }

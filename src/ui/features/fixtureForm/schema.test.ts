@@ -36,6 +36,12 @@ describe('buildFixtureSchema', () => {
     ]);
   });
 
+  it('joins the lines of a pasted address', () => {
+    const result = parseValues({ venueAddress: '12 Mill Lane,\r\nLeeds\nLS5 3BW\n' });
+
+    expect(result.data?.venueAddress).toBe('12 Mill Lane, Leeds, LS5 3BW');
+  });
+
   it('rejects a pin that was set for another address', () => {
     const pin = { lat: 53.8, lng: -1.6, address: '1 Abbey Road' };
 

@@ -102,6 +102,8 @@ export function buildFixtureSchema(inCount: number): z.ZodType<FixtureDraft, Fix
     })
     .transform(({ pin, ...fields }) => ({
       ...fields,
+      // An address copied from a web page often has one line per part.
+      venueAddress: fields.venueAddress.replace(/,?\s*\n\s*/g, ', '),
       lat: pin?.lat ?? null,
       lng: pin?.lng ?? null,
     }));

@@ -72,7 +72,6 @@ export function DateField({ timestamp, otherFixtures, onChange }: DateFieldProps
       <Sheet isOpen={isOpen} label={label} onClose={() => setIsOpen(false)}>
         <Calendar
           enableSwipeMonths
-          showSixWeeks
           disableMonthChange
           firstDay={MONDAY}
           current={formatIsoDate(timestamp)}
@@ -96,5 +95,6 @@ export function DateField({ timestamp, otherFixtures, onChange }: DateFieldProps
 
 const styles = StyleSheet.create({
   // The margin fits seven touch targets across a 320 pt screen.
-  calendar: { marginHorizontal: -spacing.gutter },
+  // The height fits six weeks, so the month buttons do not move between months.
+  calendar: { minHeight: 376, marginHorizontal: -spacing.gutter },
 });

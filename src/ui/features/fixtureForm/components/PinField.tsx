@@ -15,6 +15,7 @@ import {
   Text,
   TextButton,
 } from '@ui/shared/components';
+import { spacing } from '@ui/shared/theme';
 
 import { KeepPinPrompt } from './KeepPinPrompt';
 import { PinEditor } from './PinEditor';
@@ -86,5 +87,5 @@ export function PinField({ pin, isStale, onChange }: PinFieldProps): ReactNode {
 const styles = StyleSheet.create({
   map: { height: 80 },
   summary: { paddingHorizontal: 14 },
-  position: { flex: 1 },
+  position: { flex: 1, paddingVertical: spacing.md },
 });

@@ -90,7 +90,7 @@ function EndTime({ timestamp }: { timestamp: number }): ReactNode {
         aria-label={`${label}, ${time}`}
         style={[getInputBoxStyle({ hasError: false }), styles.readOnly]}
       >
-        <Icon name="whistle-outline" size={20} color="textSecondary" />
+        <Icon name="flag-checkered" size={20} color="textSecondary" />
         <Text variant="label" color="textSecondary">
           {time}
         </Text>

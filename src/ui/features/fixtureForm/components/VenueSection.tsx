@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { isSameVenueName } from '@domain/venue/recentVenues';
 import type { Coordinates, Venue } from '@domain/venue/types';
@@ -44,14 +45,15 @@ export function VenueSection({ form, recentVenues }: VenueSectionProps): ReactNo
       {recentVenues.length > 0 && (
         <ChipGroup overflow="scroll">
           {recentVenues.map(venue => (
-            <Chip
-              key={venue.venueName}
-              role="radio"
-              icon="history"
-              label={venue.venueName}
-              isSelected={isSameVenueName(venue.venueName, venueName)}
-              onPress={() => selectVenue(venue)}
-            />
+            <View key={venue.venueName} style={styles.chip}>
+              <Chip
+                role="radio"
+                icon="history"
+                label={venue.venueName}
+                isSelected={isSameVenueName(venue.venueName, venueName)}
+                onPress={() => selectVenue(venue)}
+              />
+            </View>
           ))}
         </ChipGroup>
       )}
@@ -80,3 +82,7 @@ export function VenueSection({ form, recentVenues }: VenueSectionProps): ReactNo
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: 260 },
+});

@@ -5,9 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Fixture } from '@domain/contracts';
 import { getVenuePin } from '@domain/venue/coordinates';
 import { usePlatform } from '@platform/context';
-import { Button, CardList, Column, IconButton, IconTile, Row, Text } from '@ui/shared/components';
-import { useCopyText } from '@ui/shared/hooks/useCopyText';
-import { spacing } from '@ui/shared/theme';
+import { Button, CardList, Column, IconTile, Row, Text } from '@ui/shared/components';
 
 import { useAddToCalendar } from '../hooks/useAddToCalendar';
 import { useOpenDirections } from '../hooks/useOpenDirections';
@@ -17,7 +15,6 @@ export function VenueCard({ fixture }: { fixture: Fixture }): ReactNode {
   const { VenueMap } = usePlatform();
   const openDirections = useOpenDirections(fixture);
   const addToCalendar = useAddToCalendar(fixture);
-  const copyText = useCopyText();
   const { venueName, venueAddress } = fixture;
   const pin = getVenuePin(fixture);
   const hasMap = VenueMap !== null && pin !== null;
@@ -30,21 +27,14 @@ export function VenueCard({ fixture }: { fixture: Fixture }): ReactNode {
         </View>
       )}
       <Column gap="md" style={styles.details}>
-        <Row gap="md" style={styles.heading}>
+        <Row gap="md">
           {!hasMap && <IconTile icon="map-marker-radius-outline" />}
           <Column isFlexible>
             <Text variant="label">{venueName}</Text>
-            <Text variant="caption" color="textSecondary">
+            <Text selectable variant="caption" color="textSecondary">
               {venueAddress}
             </Text>
           </Column>
-          <IconButton
-            icon="content-copy"
-            size={20}
-            color="primary"
-            label={t('venue.copyAddress')}
-            onPress={() => copyText(t('venue.address'), venueAddress)}
-          />
         </Row>
         <Row canWrap>
           <Button
@@ -75,6 +65,4 @@ export function VenueCard({ fixture }: { fixture: Fixture }): ReactNode {
 const styles = StyleSheet.create({
   map: { height: 120 },
   details: { padding: 14 },
-  // Aligns the copy icon, rather than its touch target, with the buttons below.
-  heading: { marginRight: -spacing.sm },
 });

@@ -35,7 +35,7 @@ export const fixtureForm = {
   },
   pin: {
     add: 'Add a map pin',
-    addHint: 'Optional. Takes players to the right gate.',
+    addHint: 'Optional, for exact directions',
     position: 'Pinned at {{coordinates}}',
     change: 'Change pin',
     keepQuestion: 'The address has changed. Keep this pin?',
@@ -54,7 +54,7 @@ export const fixtureForm = {
     errors: {
       required: 'Paste a link or type coordinates first.',
       shortLink:
-        "Short links don't hold coordinates. Open it, press and hold the venue on the map, then copy its coordinates.",
+        'A short link holds no coordinates. Open it, press and hold the venue on the map, then copy its coordinates.',
       linkWithoutCoordinates:
         'That link has no coordinates. In your maps app, press and hold the venue, then copy its coordinates.',
       unrecognised: "We couldn't find coordinates in that. They look like 53.8155, -1.6017.",
@@ -101,6 +101,6 @@ export const fixtureForm = {
   notes: {
     label: 'Notes (optional)',
     placeholder: 'Kit, parking, where to meet',
-    hint: 'Players see these, and so do guests who scan your QR code.',
+    hint: 'Players see these, and so do guests.',
   },
 } as const;

@@ -1,7 +1,5 @@
 export const venue = {
   addToCalendar: 'Add to calendar',
-  address: 'Address',
-  copyAddress: 'Copy address',
   directions: 'Directions',
   directionsTo: 'Directions to {{venueName}}',
   calendar: {
