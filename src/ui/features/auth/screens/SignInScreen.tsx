@@ -11,7 +11,8 @@ import { colors, radii, spacing } from '@ui/shared/theme';
 
 import { AnchoredScrollView } from '../components/AnchoredScrollView';
 import { EmailForm } from '../components/EmailForm';
-import { SIGN_IN_HEADER_STYLE, SignInHero } from '../components/SignInHero';
+import { SignInBackground } from '../components/SignInBackground';
+import { SignInHero } from '../components/SignInHero';
 import { SocialButtons } from '../components/SocialButtons';
 
 export function SignInScreen(): ReactNode {
@@ -26,7 +27,8 @@ export function SignInScreen(): ReactNode {
     </View>
   );
   return (
-    <Screen headerStyle={SIGN_IN_HEADER_STYLE} hasTopBar={false}>
+    <Screen headerStyle={{ color: 'header' }} hasTopBar={false}>
+      <SignInBackground />
       <AnchoredScrollView footer={footer} style={styles.content}>
         <SignInHero />
         <Column gap="md" style={styles.panel}>
@@ -41,7 +43,7 @@ export function SignInScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 6 },
   panel: {
     padding: spacing.xl,
     paddingBottom: spacing.md,
@@ -49,5 +51,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  footer: { paddingHorizontal: spacing.xl, backgroundColor: colors.surface },
+  footer: { flexGrow: 1, paddingHorizontal: spacing.xl, backgroundColor: colors.surface },
 });

@@ -26,10 +26,10 @@ export function InviteLookupResult({ hasCode, query }: InviteLookupResultProps):
   if (preview) {
     return (
       <Column gap="md">
-        <InviteCard preview={preview} />
         {preview.isMember && (
           <Notice icon="account-check-outline" tone="success" message={t('join.alreadyMember')} />
         )}
+        <InviteCard preview={preview} />
       </Column>
     );
   }

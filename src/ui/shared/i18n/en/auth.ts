@@ -2,7 +2,7 @@ export const auth = {
   appName: 'Stump Up',
   headline: 'Match fees,\nwithout the chasing.',
   introduction: "See who's in and who's paid. Players pay you directly, with no commission.",
-  sessionExpired: "You've been signed out. Sign in again to pick up where you left off.",
+  sessionExpired: "You've been signed out. Sign in again to carry on.",
   waitingForConnection: 'Waiting for a connection',
   continue: 'Continue',
   email: {
@@ -21,7 +21,7 @@ export const auth = {
   code: {
     title: 'Check your email',
     sentTo: 'Enter the code we sent to',
-    lifetime: 'It lasts 10 minutes.',
+    lifetime: 'It\u00a0lasts\u00a010\u00a0minutes.',
     label: '6-digit code',
     incomplete: 'Enter all 6 digits.',
     incorrect_zero: "That code isn't right. No attempts left, so ask for a new one.",
