@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSignInMutation } from '@data/queries/signIn';
 import { useSessionManager } from '@data/session/context';
 import { useStoreState } from '@data/store';
-import { Column, Notice, Screen } from '@ui/shared/components';
+import { Column, type HeaderStyle, Notice, Screen } from '@ui/shared/components';
 import { colors, radii, spacing } from '@ui/shared/theme';
 
 import { AnchoredScrollView } from '../components/AnchoredScrollView';
@@ -14,6 +14,8 @@ import { EmailForm } from '../components/EmailForm';
 import { SignInBackground } from '../components/SignInBackground';
 import { SignInHero } from '../components/SignInHero';
 import { SocialButtons } from '../components/SocialButtons';
+
+const HEADER_STYLE: HeaderStyle = { color: 'header' };
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +29,7 @@ export function SignInScreen(): ReactNode {
     </View>
   );
   return (
-    <Screen headerStyle={{ color: 'header' }} hasTopBar={false}>
+    <Screen headerStyle={HEADER_STYLE} hasTopBar={false}>
       <SignInBackground />
       <AnchoredScrollView footer={footer} style={styles.content}>
         <SignInHero />
