@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import decodeQrCode from 'jsqr';
 import { PNG } from 'pngjs';
 
@@ -18,12 +17,9 @@ import {
   openAddGuestSheet,
   submitGuestClaim,
 } from '../support/guests';
+import { getLedgerRow } from '../support/ledger';
 
 const LEDGER_UPDATE_TIMEOUT_MS = 5000;
-
-function getGuestRow(page: Page, name: string) {
-  return page.getByRole('button', { name: `${name}, Guest` });
-}
 
 test("acceptance 8: a guest's claim appears in the organiser's ledger within 5 s", async ({
   server,
@@ -40,7 +36,7 @@ test("acceptance 8: a guest's claim appears in the organiser's ledger within 5 s
   await expect(page.getByText('01234567')).toBeVisible();
   await submitGuestClaim(page, 'Tom Baker');
 
-  await expect(getGuestRow(organiserPage, 'Tom Baker')).toContainText('Claimed', {
+  await expect(getLedgerRow(organiserPage, 'Tom Baker')).toContainText('Claimed', {
     timeout: LEDGER_UPDATE_TIMEOUT_MS,
   });
 });
@@ -121,7 +117,7 @@ test("one tap adds a guest from another of the squad's fixtures", async ({ serve
 
   await sheet.getByRole('button', { name: 'Tom Baker' }).click();
 
-  await expect(getGuestRow(page, 'Tom Baker')).toContainText('Unpaid');
+  await expect(getLedgerRow(page, 'Tom Baker')).toContainText('Unpaid');
 });
 
 test('Undo removes a guest who was added by name', async ({ server, openApp }) => {
@@ -130,7 +126,7 @@ test('Undo removes a guest who was added by name', async ({ server, openApp }) =
   const sheet = await openAddGuestSheet(page);
   await sheet.getByLabel("Guest's name").fill("  Siân O'Neill ");
   await sheet.getByRole('button', { name: 'Add guest' }).click();
-  await expect(getGuestRow(page, "Siân O'Neill")).toBeVisible();
+  await expect(getLedgerRow(page, "Siân O'Neill")).toBeVisible();
 
   await page.getByRole('button', { name: 'Undo' }).click();
 

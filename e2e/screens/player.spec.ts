@@ -130,3 +130,13 @@ test("a player's fixture with the longest values", async ({ server, openApp }) =
 
   await checkState(page, 'long-values', 'GB82 WEST 1234 5698 7654 32');
 });
+
+test("a player's fixture whose payment details fail to load", async ({ server, openApp }) => {
+  const { players, fixture } = await createScenario(server);
+  const page = await openApp(players[0], 'about:blank');
+  await page.route('**/payment-details', route => route.fulfill({ status: 500 }));
+
+  await page.goto(`/f/${fixture.id}`);
+
+  await checkState(page, 'details-error', 'Something went wrong at our end');
+});

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { Fixture, LedgerAttendee } from '@domain/contracts';
 
+import { addGuest } from './ledger';
 import type { Account } from './server';
 
 export async function getGuestUrl(organiser: Account, fixture: Fixture): Promise<string> {
@@ -17,10 +17,7 @@ export async function listGuests(organiser: Account, fixture: Fixture): Promise<
 
 export async function addGuests(organiser: Account, fixture: Fixture, names: string[]) {
   for (const name of names) {
-    await organiser.sendRequest('POST', `/fixtures/${fixture.id}/guests`, {
-      id: randomUUID(),
-      name,
-    });
+    await addGuest(organiser, fixture, name);
   }
 }
 

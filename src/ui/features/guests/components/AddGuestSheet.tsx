@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isFixtureFull } from '@domain/attendance';
 import type { Fixture } from '@domain/contracts';
 import {
   Button,
@@ -21,13 +20,16 @@ type AddGuestFormProps = { fixture: Fixture; onClose: () => void };
 
 function AddGuestForm({ fixture, onClose }: AddGuestFormProps): ReactNode {
   const { t } = useTranslation();
-  const { form, suggestedNames, submitForm, submitName } = useAddGuestForm(fixture, onClose);
+  const { form, isFull, suggestedNames, submitForm, submitName } = useAddGuestForm(
+    fixture,
+    onClose,
+  );
   const { errors, isSubmitting } = form.formState;
 
   return (
     <>
       <CentredHeading title={t('guests.add.title')} message={t('guests.add.message')} />
-      {isFixtureFull(fixture) && (
+      {isFull && (
         <Notice
           icon="account-group-outline"
           tone="warning"

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { useActionQueue } from '@data/actions/hooks';
 import { useLedger } from '@data/queries/ledger';
 import { useRecentGuestNames } from '@data/queries/recentGuests';
+import { isFixtureFull } from '@domain/attendance';
 import type { Fixture } from '@domain/contracts';
 import { MAX_NAME_LENGTH } from '@domain/names';
 import { useShowToast } from '@ui/shared/components';
@@ -20,6 +21,8 @@ type AddGuestForm = {
   form: UseFormReturn<GuestValues, unknown, GuestValues>;
   /** The squad's recent guests who are not on the fixture yet. */
   suggestedNames: string[];
+  /** Includes unsynced changes to the ledger, unlike `fixture.inCount`. */
+  isFull: boolean;
   submitForm: () => void;
   submitName: (name: string) => void;
 };
@@ -32,7 +35,9 @@ export function useAddGuestForm(fixture: Fixture, onAdded: () => void): AddGuest
   const attendees = useLedger(fixture).data?.attendees ?? [];
   // One id per form makes a repeated submission idempotent.
   const [attendeeId] = useState(() => generateUuid());
-  const otherGuests = attendees.filter(({ id, isGuest }) => isGuest && id !== attendeeId);
+  const otherAttendees = attendees.filter(({ id }) => id !== attendeeId);
+  const otherGuests = otherAttendees.filter(({ isGuest }) => isGuest);
+  const inCount = otherAttendees.filter(({ availability }) => availability === 'in').length;
 
   function isNameUnused(name: string): boolean {
     return otherGuests.every(guest => guest.name.toLowerCase() !== name.toLowerCase());
@@ -71,5 +76,11 @@ export function useAddGuestForm(fixture: Fixture, onAdded: () => void): AddGuest
     }
   }
 
-  return { form, suggestedNames: recentNames.filter(isNameUnused), submitForm, submitName };
+  return {
+    form,
+    isFull: isFixtureFull({ ...fixture, inCount }),
+    suggestedNames: recentNames.filter(isNameUnused),
+    submitForm,
+    submitName,
+  };
 }

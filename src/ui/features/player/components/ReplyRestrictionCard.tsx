@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Fixture } from '@domain/contracts';
 import type { ReplyRestriction } from '@domain/playerStatus';
-import { CardList, Column, IconTile, Row, Text } from '@ui/shared/components';
+import { MessageCard } from '@ui/features/ledger/components/MessageCard';
+import { Column, Divider } from '@ui/shared/components';
 import { spacing } from '@ui/shared/theme';
 
 import { describeReplyRestriction } from '../describeReplyRestriction';
@@ -18,25 +19,18 @@ export function ReplyRestrictionCard({
   fixture,
   restriction,
 }: ReplyRestrictionCardProps): ReactNode {
-  const { icon, tone, title, message } = describeReplyRestriction(fixture, restriction);
   return (
-    <CardList>
-      <Row gap="md" style={styles.summary}>
-        <IconTile icon={icon} tone={tone} />
-        <Column isFlexible>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {message}
-          </Text>
+    <MessageCard {...describeReplyRestriction(fixture, restriction)}>
+      {fixture.inCount > 0 && (
+        <Column style={styles.footer}>
+          <Divider />
+          <PlayersInButton fixture={fixture} variant="row" />
         </Column>
-      </Row>
-      {fixture.inCount > 0 && <PlayersInButton fixture={fixture} variant="row" />}
-    </CardList>
+      )}
+    </MessageCard>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingVertical: spacing.lg, paddingHorizontal: 14 },
+  footer: { marginHorizontal: -spacing.lg, marginBottom: -spacing.lg },
 });
