@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { isFixtureFull } from '@domain/attendance';
 import { omitOwnAttendee } from '@domain/ledgerFilters';
 import { FixtureNotes } from '@ui/features/fixture/components/FixtureNotes';
 import { VenueCard } from '@ui/features/venue/components/VenueCard';
@@ -42,7 +43,7 @@ export function ActiveLedger(props: LedgerContentProps): ReactNode {
             ) : (
               <AttendanceCard attendees={attendees} />
             )}
-            {isScheduled && ownAttendee?.availability === 'pending' && (
+            {isScheduled && !isFixtureFull(fixture) && ownAttendee?.availability === 'pending' && (
               <OwnAvailabilityCard fixture={fixture} attendee={ownAttendee} />
             )}
             <Column gap="sm">

@@ -7,12 +7,9 @@ import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 
 import { describeActivity, describeAvailability, joinDetails } from '../describeAttendee';
 import { usePaymentOperation } from '../hooks/usePaymentOperation';
-import { useScaledWidth } from '../hooks/useScaledWidth';
 import type { RowProps } from '../types';
 import { AttendeeAvatar } from './AttendeeAvatar';
 import { AttendeeBadge, getBadgeLabel } from './AttendeeBadge';
-
-const MIN_WIDTH_FOR_AVATAR = 350;
 
 export function AttendeeRow({
   fixture,
@@ -25,7 +22,6 @@ export function AttendeeRow({
 }: RowProps): ReactNode {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const hasAvatar = useScaledWidth() >= MIN_WIDTH_FOR_AVATAR;
   const applyOperation = usePaymentOperation(fixture);
   const toggleOperation = getToggleOperation(fixture, attendee);
   const { name } = attendee;
@@ -39,7 +35,7 @@ export function AttendeeRow({
           // A second badge would change the row's height, and move the rows below it.
           isUnsynced ? t('common.waitingToSync') : describeActivity(attendee, now),
         ])}
-        leading={hasAvatar && <AttendeeAvatar attendee={attendee} />}
+        leading={<AttendeeAvatar attendee={attendee} />}
         trailing={<AttendeeBadge attendee={attendee} />}
         accessibilityDetail={getBadgeLabel(attendee)}
         hasChevron={toggleOperation === null}

@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     minHeight: heights.touchTarget,
     marginBottom: -spacing.sm,
+    paddingVertical: spacing.sm,
   },
   logLabel: { fontFamily: fontFamilies.extraBold },
 });

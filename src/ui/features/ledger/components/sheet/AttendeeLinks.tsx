@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectOwedRows } from '@domain/balances';
 import type { Balances } from '@domain/contracts';
 import { sumPence } from '@domain/ledger';
 import { formatPence } from '@domain/money';
@@ -29,8 +30,9 @@ export function AttendeeLinks({
   const navigation = useNavigation();
   const { name, reference, owedPence } = attendee;
   const balance = balances?.players.find(({ id }) => id === attendee.userId);
-  const otherOwedRows =
-    balance?.rows.filter(row => row.fixtureId !== fixture.id && row.owedPence > 0) ?? [];
+  const otherOwedRows = balance
+    ? selectOwedRows(balance).filter(row => row.fixtureId !== fixture.id)
+    : [];
 
   function openBalance(): void {
     onClose();
