@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useBalances } from '@data/queries/balances';
 import { useMembers } from '@data/queries/members';
-import type { PlayerBalance, Squad } from '@domain/contracts';
+import type { PlayerBalance } from '@domain/contracts';
+import { useOpenInviteSheet } from '@ui/features/squad/SquadContext';
 import { EmptyState, Sheet } from '@ui/shared/components';
 
-import { InviteSheet } from './InviteSheet';
 import { MemberDetails } from './MemberDetails';
 import { MemberList } from './MemberList';
 import { MemberRow } from './MemberRow';
@@ -15,12 +15,12 @@ import { MembersFallback } from './MembersFallback';
 import { MembersHeader } from './MembersHeader';
 import { RemoveMemberSheet } from './RemoveMemberSheet';
 
-export function OrganiserMembers({ squad }: { squad: Squad }): ReactNode {
+export function OrganiserMembers({ squadId }: { squadId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const membersQuery = useMembers(squad.id);
-  const balancesQuery = useBalances(squad.id);
-  const [isInviteOpen, setIsInviteOpen] = useState(false);
+  const membersQuery = useMembers(squadId);
+  const balancesQuery = useBalances(squadId);
+  const openInviteSheet = useOpenInviteSheet();
   const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
   const [playerToRemove, setPlayerToRemove] = useState<PlayerBalance | null>(null);
   const members = membersQuery.data;
@@ -35,7 +35,7 @@ export function OrganiserMembers({ squad }: { squad: Squad }): ReactNode {
 
   function openBalance({ id: playerId }: PlayerBalance): void {
     setSelectedUserId(null);
-    navigation.navigate('Balances', { squadId: squad.id, playerId });
+    navigation.navigate('Balances', { squadId, playerId });
   }
 
   function confirmRemoval(player: PlayerBalance): void {
@@ -47,9 +47,7 @@ export function OrganiserMembers({ squad }: { squad: Squad }): ReactNode {
     <>
       <MemberList
         members={members}
-        header={
-          <MembersHeader memberCount={members.length} onInvite={() => setIsInviteOpen(true)} />
-        }
+        header={<MembersHeader memberCount={members.length} onInvite={openInviteSheet} />}
         footer={
           members.length === 1 && (
             <EmptyState
@@ -85,11 +83,10 @@ export function OrganiserMembers({ squad }: { squad: Squad }): ReactNode {
         )}
       </Sheet>
       <RemoveMemberSheet
-        squadId={squad.id}
+        squadId={squadId}
         player={playerToRemove}
         onClose={() => setPlayerToRemove(null)}
       />
-      <InviteSheet squad={squad} isOpen={isInviteOpen} onClose={() => setIsInviteOpen(false)} />
     </>
   );
 }

@@ -28,7 +28,7 @@ function PlayerMembers({ squadId }: { squadId: string }): ReactNode {
 export function MembersTab(): ReactNode {
   const squad = useCurrentSquad();
   return squad.role === 'organiser' ? (
-    <OrganiserMembers squad={squad} />
+    <OrganiserMembers squadId={squad.id} />
   ) : (
     <PlayerMembers squadId={squad.id} />
   );

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import type { PaymentDetailsInput } from '@domain/contracts';
 import { formatInGroupsOfFour, formatSortCode } from '@domain/grouping';
 import { Column, HeroCard, Icon, Row, SyncBadge, Text } from '@ui/shared/components';
-import { spacing } from '@ui/shared/theme';
 
 type PaymentDetailsCardProps = { details: PaymentDetailsInput; sport: string; isUnsynced: boolean };
 
@@ -36,7 +35,7 @@ export function PaymentDetailsCard({
         />
       </Row>
       {fields.length > 0 && (
-        <Row canWrap gap="md" style={styles.fields}>
+        <Row canWrap gap="md">
           {fields.map(({ label, value }) => (
             <Column key={label} accessible style={styles.field}>
               <Text variant="caption" color="onHeaderSecondary">
@@ -67,6 +66,5 @@ export function PaymentDetailsCard({
 }
 
 const styles = StyleSheet.create({
-  fields: { columnGap: spacing.xl },
-  field: { maxWidth: '100%' },
+  field: { flexGrow: 1, maxWidth: '100%' },
 });

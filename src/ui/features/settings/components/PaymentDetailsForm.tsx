@@ -84,7 +84,6 @@ export function PaymentDetailsForm({ squadId, details }: PaymentDetailsFormProps
           <PaymentField
             name="referenceHint"
             placeholder={t('settings.paymentForm.referencePlaceholder')}
-            hint={t('settings.paymentForm.referenceExplanation')}
             autoCapitalize="characters"
           />
         </Section>

@@ -13,6 +13,7 @@ export function ReferenceExample(): ReactNode {
   const name = t('settings.paymentForm.examplePayer');
   return (
     <Card accessible>
+      <Text color="textSecondary">{t('settings.paymentForm.referenceExplanation')}</Text>
       <Row gap="md">
         <Avatar id={name} name={name} />
         <Column isFlexible>

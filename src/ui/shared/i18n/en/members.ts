@@ -29,7 +29,7 @@ export const members = {
     title: 'Remove {{name}}?',
     message: "They'll be taken off upcoming fixtures. Past fixtures won't change.",
     regenerate: 'Regenerate the invite code',
-    regenerateHint: "So they can't rejoin with the old one",
+    regenerateHint: "So they can't rejoin with it",
     done: '{{name}} removed',
   },
   invite: {

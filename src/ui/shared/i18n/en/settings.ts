@@ -16,19 +16,20 @@ export const settings = {
   },
   paymentForm: {
     introduction:
-      'Players pay you directly, with no commission. Add a bank account, an IBAN or a payment link.',
+      'Players pay you directly, with no commission. Add a bank account, a link, or both.',
     bankSection: 'Bank transfer',
     linkSection: 'Pay by link',
     referenceSection: 'Reference',
-    accountNameHint: "Exactly as your bank has it, so that players' banks can match it.",
+    accountNameHint: 'Exactly as your bank has it.',
     accountNameRequired: 'Enter the name on the account.',
     sortCodePlaceholder: '6 digits',
     accountNumberPlaceholder: '8 digits',
     ibanHint: 'Only needed for an account without a sort code.',
     paymentLinkPlaceholder: 'e.g. monzo.me/yourname',
-    paymentLinkHint: 'Optional. Monzo and PayPal links open with the amount filled in.',
+    paymentLinkHint: 'Monzo and PayPal links get the amount filled in.',
     referencePlaceholder: 'e.g. FIVES',
-    referenceExplanation: "Each player's name is added to this, so your statement shows who paid.",
+    referenceExplanation:
+      "Each player's name is added to your hint, so your bank statement shows who paid.",
     examplePayer: 'Dan Hughes',
     exampleSuffix: 'DAN H',
     example: 'For example, {{name}} pays with',
@@ -62,7 +63,7 @@ export const settings = {
     heading: "Who's taking over?",
     explanation:
       "They'll run the fixtures, payments and members. You'll stay in the squad as a player.",
-    emptyTitle: 'Nobody to hand over to',
+    emptyTitle: 'No players yet',
     emptyMessage: 'The new organiser needs to join the squad first.',
     title: 'Hand over to {{name}}?',
     message: "They'll organise {{squadName}}, and you'll be a player. Only they can hand it back.",
