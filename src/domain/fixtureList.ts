@@ -5,7 +5,7 @@ import type { FixtureSummary, NewFixture } from './contracts';
 
 export type RepeatedFixture = Omit<NewFixture, 'id'>;
 
-type FixtureGroups = { upcomingFixtures: FixtureSummary[]; pastFixtures: FixtureSummary[] };
+export type FixtureGroups = { upcomingFixtures: FixtureSummary[]; pastFixtures: FixtureSummary[] };
 
 function compareKickoffs(first: NewFixture, second: NewFixture): number {
   return first.kickoffAt - second.kickoffAt;

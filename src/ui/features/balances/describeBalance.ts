@@ -3,7 +3,8 @@ import { t } from 'i18next';
 import { countClaims, selectOwedRows } from '@domain/balances';
 import type { BalanceRow, PlayerBalance } from '@domain/contracts';
 import { formatPence } from '@domain/money';
-import { type BadgeProps, describePayment } from '@ui/shared/components';
+import type { BadgeProps } from '@ui/shared/components';
+import { describePayment } from '@ui/shared/components/payments/PaymentBadge';
 import {
   formatDayAndMonth,
   formatElapsedTime,

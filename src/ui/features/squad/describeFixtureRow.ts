@@ -2,7 +2,8 @@ import { t } from 'i18next';
 
 import type { Attendee, Availability, FixtureSummary, LedgerSummary } from '@domain/contracts';
 import { formatPence } from '@domain/money';
-import { type BadgeProps, describePayment } from '@ui/shared/components';
+import type { BadgeProps } from '@ui/shared/components';
+import { describePayment } from '@ui/shared/components/payments/PaymentBadge';
 
 // Only the organiser receives `ledgerSummary`, so a fixture without it is described for a player.
 

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { BalanceRow } from '@domain/contracts';
 import { getPaidPence } from '@domain/ledger';
 import { formatPence } from '@domain/money';
+import { useKickoffTitle } from '@ui/features/squad/hooks/useKickoffTitle';
 import { DateTile, ListRow, PaidToggle, Text } from '@ui/shared/components';
-import { formatDateTime, formatWeekdayTime } from '@ui/shared/format/dates';
+import { formatDateTime } from '@ui/shared/format/dates';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 
 import { describeOwedRow } from '../describeBalance';
@@ -15,10 +16,11 @@ type OwedFixtureRowProps = { row: BalanceRow; onMarkPaid: () => void; onMarkUnpa
 export function OwedFixtureRow({ row, onMarkPaid, onMarkUnpaid }: OwedFixtureRowProps): ReactNode {
   const { t } = useTranslation();
   const now = useCurrentTime();
+  const title = useKickoffTitle(row.kickoffAt);
   const isPaid = row.owedPence === 0;
   return (
     <ListRow
-      title={formatWeekdayTime(row.kickoffAt, now)}
+      title={title}
       subtitle={describeOwedRow(row, now)}
       leading={
         <DateTile timestamp={row.kickoffAt} isUpcoming={row.fixtureStatus === 'scheduled'} />

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnsyncedActions } from '@data/actions/hooks';
 import { countClaims } from '@domain/balances';
 import type { PlayerBalance } from '@domain/contracts';
 import { formatPence } from '@domain/money';
+import { useIsNarrowScreen } from '@ui/features/squad/hooks/useIsNarrowScreen';
 import { Avatar, Column, Icon, ListRow, Text } from '@ui/shared/components';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 
@@ -14,11 +16,16 @@ type PlayerBalanceRowProps = { balance: PlayerBalance; onPress: () => void };
 export function PlayerBalanceRow({ balance, onPress }: PlayerBalanceRowProps): ReactNode {
   const { t } = useTranslation();
   const now = useCurrentTime();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isUnsynced = useUnsyncedActions().some(
+    ({ action }) =>
+      'attendeeId' in action && balance.rows.some(({ id }) => id === action.attendeeId),
+  );
   const rowProps = {
     title: balance.name,
-    subtitle: describeBalance(balance, now),
+    subtitle: isUnsynced ? t('common.waitingToSync') : describeBalance(balance, now),
     leading: <Avatar id={balance.id} name={balance.name} />,
-    hasChevron: true,
+    hasChevron: !isNarrowScreen,
     onPress,
   };
 

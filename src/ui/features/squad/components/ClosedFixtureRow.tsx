@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 
 import type { FixtureSummary } from '@domain/contracts';
 import { Badge, DateTile, ListRow } from '@ui/shared/components';
-import { formatDayAndMonth, formatWeekdayTime } from '@ui/shared/format/dates';
-import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
+import { formatDayAndMonth } from '@ui/shared/format/dates';
 
 import { describeClosedFixture, describeClosedStatus } from '../describeFixtureRow';
+import { useKickoffTitle } from '../hooks/useKickoffTitle';
 
 /** A fixture that has ended or been cancelled. */
 export function ClosedFixtureRow({ fixture }: { fixture: FixtureSummary }): ReactNode {
   const navigation = useNavigation();
-  const now = useCurrentTime();
+  const title = useKickoffTitle(fixture.kickoffAt);
   const badge = describeClosedStatus(fixture);
   return (
     <ListRow
-      title={formatWeekdayTime(fixture.kickoffAt, now)}
+      title={title}
       subtitle={describeClosedFixture(fixture)}
       leading={<DateTile timestamp={fixture.kickoffAt} isUpcoming={false} />}
       trailing={badge && <Badge {...badge} />}

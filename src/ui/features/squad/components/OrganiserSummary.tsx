@@ -9,6 +9,8 @@ import { useCurrentSquad } from '../SquadContext';
 import { HeroAmount } from './HeroAmount';
 import { HeroInset } from './HeroInset';
 
+const AVATAR_COUNT = 3;
+
 export function OrganiserSummary(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,6 +32,7 @@ export function OrganiserSummary(): ReactNode {
             label={t('squad.totalCollected')}
             amountPence={balances.collectedPence}
             variant="title"
+            align="right"
           />
         )}
       </Row>
@@ -38,7 +41,9 @@ export function OrganiserSummary(): ReactNode {
         onPress={() => navigation.navigate('Balances', { squadId: squad.id })}
       >
         <HeroInset>
-          {debtors.length > 0 && <AvatarStack people={debtors} background="headerInset" />}
+          {debtors.length > 0 && (
+            <AvatarStack people={debtors.slice(0, AVATAR_COUNT)} background="headerInset" />
+          )}
           {owedPence === 0 && <Icon name="check-circle" color="onHeaderAccent" />}
           <Column isFlexible>
             <Text variant="labelSmall" color="onHeader">

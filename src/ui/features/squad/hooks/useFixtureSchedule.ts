@@ -1,9 +1,14 @@
 import { useUnsyncedActions } from '@data/actions/hooks';
 import type { FixtureSummary, NewFixture } from '@domain/contracts';
-import { buildRepeatedFixture, groupFixtures, type RepeatedFixture } from '@domain/fixtureList';
+import {
+  buildRepeatedFixture,
+  type FixtureGroups,
+  groupFixtures,
+  type RepeatedFixture,
+} from '@domain/fixtureList';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 
-export type FixtureSchedule = ReturnType<typeof groupFixtures> & {
+export type FixtureSchedule = FixtureGroups & {
   unsyncedFixtures: NewFixture[];
   repeatedFixture: RepeatedFixture | null;
   hasFixtures: boolean;

@@ -7,7 +7,7 @@ export const squad = {
   ownBalance: {
     label: 'You owe',
     paidUp: "You're all paid up",
-    unpaid: 'Open a fixture to see how to pay {{name}}',
+    unpaid: 'Open a fixture to pay {{name}}',
     claimed_one: 'Waiting for {{name}} to confirm 1 payment',
     claimed_other: 'Waiting for {{name}} to confirm {{count}} payments',
   },
@@ -20,7 +20,7 @@ export const squad = {
   noUpcomingTitle: 'Nothing coming up',
   noUpcomingMessage: {
     organiser: 'Add a fixture to invite the squad',
-    player: "We'll tell you when there is",
+    player: "We'll tell you about the next one",
   },
   collectedOfExpected: '{{collected}} of {{expected}} collected',
   claimsToCheck_one: '1 claim to check',
@@ -49,15 +49,15 @@ export const squad = {
     message_other: "We'll invite {{count}} players straight away.",
     confirm: 'Create fixture',
     sent: 'Fixture created for {{date}}',
-    queued: "{{date}} will be created when you're back online",
+    queued: "Fixture saved for {{date}}. Invites go out when you're back online.",
   },
   setup: {
     title: 'Get ready for kick-off',
     progress: '{{doneCount}} of {{stepCount}} steps done',
     done: 'Done',
-    paymentDetails: { title: 'Add payment details', hint: 'So players know how to pay you' },
-    players: { title: 'Invite your players', hint: 'Share a link in the group chat' },
-    fixture: { title: 'Create your first fixture', hint: 'Pick the venue, kick-off and fee' },
+    paymentDetails: { title: 'Add payment details', hint: 'How players pay you' },
+    players: { title: 'Invite your players', hint: 'Share a link or QR code' },
+    fixture: { title: 'Add your first fixture', hint: 'Venue, kick-off and fee' },
     note: 'Players pay you directly. Stump Up never holds the money and takes no commission.',
   },
 } as const;
