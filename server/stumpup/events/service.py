@@ -45,7 +45,7 @@ async def _run_subscription(websocket: WebSocket, context: AppContext) -> int:
     except TimeoutError:
         return status.WS_1013_TRY_AGAIN_LATER
     except DATABASE_ERRORS as error:
-        logger.warning("Socket authorisation query failed: %r", error)
+        logger.warning("Socket authorisation query failed", exc_info=error)
         return status.WS_1013_TRY_AGAIN_LATER
     finally:
         hub.close_subscription(subscription)
