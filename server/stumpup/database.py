@@ -5,6 +5,7 @@ from typing import Any
 
 from sqlalchemy import BigInteger, Column, Enum, Identity
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.orm.util import identity_key
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -32,6 +33,20 @@ def create_engine(database_url: str) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+async def reload_row(db_session: AsyncSession, row: SQLModel, *, lock: bool = False) -> None:
+    """Reload `row`, or raise `NoResultFound` if it has been deleted.
+
+    `lock` adds FOR NO KEY UPDATE, which does not block foreign key checks.
+    """
+    model, primary_key, _ = identity_key(instance=row)
+    await db_session.get_one(
+        model,
+        primary_key,
+        populate_existing=True,
+        with_for_update={"key_share": True} if lock else None,
+    )
 
 
 def build_enum_column(enum_class: type[StrEnum], *, nullable: bool = False) -> Column[Any]:

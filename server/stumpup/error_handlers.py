@@ -3,12 +3,18 @@
 import logging
 from http import HTTPStatus
 
-from asyncpg import PostgresError
+from asyncpg import (
+    DeadlockDetectedError,
+    ForeignKeyViolationError,
+    PostgresError,
+    UniqueViolationError,
+)
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import DBAPIError, NoResultFound
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from stumpup.errors import ApiError, ErrorCode, ErrorResponse
@@ -20,6 +26,11 @@ ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
 }
 # SQLAlchemy wraps the errors of a statement, but not those of opening a connection.
 DATABASE_ERRORS = (DBAPIError, PoolTimeoutError, PostgresError, OSError)
+# A concurrent transaction has deleted a row that the request had already read.
+MISSING_ROW_ERRORS = (NoResultFound, StaleDataError)
+RETRYABLE_ERRORS = (*DATABASE_ERRORS, *MISSING_ROW_ERRORS)
+# Services check keys before they write, so only a concurrent transaction causes a key violation.
+CONCURRENCY_ERRORS = (DeadlockDetectedError, ForeignKeyViolationError, UniqueViolationError)
 
 logger = logging.getLogger(__name__)
 
@@ -28,17 +39,23 @@ def build_error_response(status_code: int, body: ErrorResponse) -> JSONResponse:
     return JSONResponse(body.model_dump(exclude_none=True), status_code)
 
 
-async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
-    """Respond with 503 to a connection failure. A failed statement stays a 500."""
+def require_retryable_error(error: Exception) -> None:
+    """Log `error` if it is a connection failure or a concurrency conflict. Otherwise raise it."""
     if isinstance(error, DBAPIError) and not error.connection_invalidated:
-        raise error
-    logger.warning("Database connection failed", exc_info=error)
-    body = ErrorResponse(code=ErrorCode.SERVICE_UNAVAILABLE, detail="database is unavailable")
+        asyncpg_error = error.orig and error.orig.__cause__
+        if not isinstance(asyncpg_error, CONCURRENCY_ERRORS):
+            raise error
+    logger.warning("Transaction failed and can be retried", exc_info=error)
+
+
+async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
+    require_retryable_error(error)
+    body = ErrorResponse(code=ErrorCode.SERVICE_UNAVAILABLE, detail="database transaction failed")
     return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, body)
 
 
 def register_error_handlers(app: FastAPI) -> None:
-    for error_class in DATABASE_ERRORS:
+    for error_class in RETRYABLE_ERRORS:
         app.add_exception_handler(error_class, handle_database_error)
 
     @app.exception_handler(ApiError)

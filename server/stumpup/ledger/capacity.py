@@ -3,13 +3,14 @@
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from stumpup.database import reload_row
 from stumpup.fixtures.models import Fixture
 from stumpup.ledger.models import Attendee, Availability
 
 
 async def lock_fixture(db_session: AsyncSession, fixture: Fixture) -> None:
-    """Reload `fixture` with FOR NO KEY UPDATE, which does not block foreign key checks."""
-    await db_session.refresh(fixture, with_for_update={"key_share": True})
+    """Reload `fixture` with FOR NO KEY UPDATE."""
+    await reload_row(db_session, fixture, lock=True)
 
 
 async def count_attendees_in(db_session: AsyncSession, fixture: Fixture) -> int:

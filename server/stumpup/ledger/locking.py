@@ -3,6 +3,7 @@
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from stumpup.database import reload_row
 from stumpup.errors import ForbiddenError
 from stumpup.fixtures.dependencies import FixtureAccess
 from stumpup.ledger.models import Attendee
@@ -10,7 +11,7 @@ from stumpup.ledger.models import Attendee
 
 async def lock_attendee(db_session: AsyncSession, attendee: Attendee) -> None:
     """Reload `attendee` with FOR NO KEY UPDATE."""
-    await db_session.refresh(attendee, with_for_update={"key_share": True})
+    await reload_row(db_session, attendee, lock=True)
 
 
 async def lock_own_attendee(db_session: AsyncSession, access: FixtureAccess) -> Attendee:

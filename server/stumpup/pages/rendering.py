@@ -10,6 +10,7 @@ from fastapi.routing import APIRoute
 from jinja2 import Environment, PackageLoader, PrefixLoader, StrictUndefined
 
 from stumpup.dependencies import get_app_context
+from stumpup.error_handlers import RETRYABLE_ERRORS, require_retryable_error
 from stumpup.errors import NotFoundError
 from stumpup.formatting import format_date_time, format_pence, group_characters
 from stumpup.settings import Settings
@@ -49,7 +50,7 @@ def render_page(
 
 
 class PageRoute(APIRoute):
-    """Answers an unknown or malformed link with an HTML page instead of the API's JSON error."""
+    """Answers a bad link or a database fault with an HTML page instead of the API's JSON error."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[object, object, Response]]:
         handle_request = super().get_route_handler()
@@ -58,7 +59,11 @@ class PageRoute(APIRoute):
             try:
                 return await handle_request(request)
             except (NotFoundError, RequestValidationError):
-                context = await get_app_context(request)
-                return render_page(context.settings, "pages/not_found.html", HTTPStatus.NOT_FOUND)
+                template_name, status = "pages/not_found.html", HTTPStatus.NOT_FOUND
+            except RETRYABLE_ERRORS as error:
+                require_retryable_error(error)
+                template_name, status = "pages/unavailable.html", HTTPStatus.SERVICE_UNAVAILABLE
+            context = await get_app_context(request)
+            return render_page(context.settings, template_name, status)
 
         return handle_page_request

@@ -6,6 +6,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stumpup.context import AppContext
+from stumpup.database import reload_row
 from stumpup.errors import ConflictError, ErrorCode
 from stumpup.fixtures.models import Fixture
 from stumpup.ledger.models import Attendee
@@ -32,7 +33,7 @@ async def remind_attendee(
         raise ConflictError(
             ErrorCode.REMINDER_NOT_ELIGIBLE, f"attendee_id={attendee.id} is not eligible"
         )
-    await db_session.refresh(attendee)
+    await reload_row(db_session, attendee)
     available_at = attendee.last_reminded_at and get_guard_expiry(attendee.last_reminded_at)
     return RemindAttendeeResponse(outcome=outcome, reminder_available_at=available_at)
 

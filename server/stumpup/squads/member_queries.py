@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from stumpup.squads.invites import InviteInvalidError
 from stumpup.squads.models import Membership, Squad
 from stumpup.squads.schemas import InvitePreviewResponse, MemberResponse
 
@@ -55,6 +56,9 @@ async def get_invite_preview(
     db_session: AsyncSession, squad: Squad, user_id: UUID
 ) -> InvitePreviewResponse:
     members = await list_members(db_session, squad)
+    # A concurrent transaction has deleted `squad`.
+    if not members:
+        raise InviteInvalidError
     return InvitePreviewResponse(
         squad_id=squad.id,
         squad_name=squad.name,

@@ -13,7 +13,7 @@ from stumpup.ledger.roster import (
     add_member_to_upcoming_fixtures,
     remove_member_from_upcoming_fixtures,
 )
-from stumpup.squads.locking import lock_squads
+from stumpup.squads.locking import lock_squad_contents, lock_squads
 from stumpup.squads.member_names import generate_member_name, get_display_name
 from stumpup.squads.member_queries import find_membership, list_all_memberships
 from stumpup.squads.models import Membership, Squad
@@ -90,7 +90,9 @@ async def rename_user_memberships(db_session: AsyncSession, user: User) -> None:
 
 async def leave_all_squads(db_session: AsyncSession, user: User, now: datetime) -> None:
     """Remove `user`, whose account is about to be deleted, from their squads."""
-    for squad in await _lock_user_squads(db_session, user):
+    squads = await _lock_user_squads(db_session, user)
+    await lock_squad_contents(db_session, squads)
+    for squad in squads:
         await remove_member(db_session, squad, user.id, now, actor_user_id=user.id)
         # Squads that `user` left earlier change too, because their ledgers lose the name.
         await publish_squad_change(db_session, squad.id)

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from stumpup.database import reload_row
 from stumpup.errors import ConflictError, ErrorCode, NotFoundError
 from stumpup.events.publishing import publish_access_change, publish_squad_change
 from stumpup.fixtures.expressions import match_upcoming_fixture
@@ -14,6 +15,7 @@ from stumpup.reminders.schedule import reschedule_squad_reminders
 from stumpup.request_fields import get_changed_values
 from stumpup.squads.dependencies import require_organiser
 from stumpup.squads.invites import generate_invite_code
+from stumpup.squads.locking import lock_squad_contents
 from stumpup.squads.member_queries import find_membership, list_members
 from stumpup.squads.members import add_member
 from stumpup.squads.models import Squad
@@ -37,7 +39,7 @@ async def create_squad(
     db_session: AsyncSession, user: User, request: SquadCreateRequest, now: datetime
 ) -> None:
     # The lock on `user` serialises copies of one request, and the squad limit check.
-    await db_session.refresh(user, with_for_update={"key_share": True})
+    await reload_row(db_session, user, lock=True)
     existing_squad = await db_session.get(Squad, request.id)
     if existing_squad is not None:
         require_organiser(existing_squad, user.id)
@@ -91,6 +93,7 @@ async def delete_squad(db_session: AsyncSession, squad: Squad, now: datetime) ->
         )
 
     members = await list_members(db_session, squad)
+    await lock_squad_contents(db_session, [squad])
     await db_session.delete(squad)
     await publish_squad_change(db_session, squad.id)
     await publish_access_change(db_session, [member.user_id for member in members])
