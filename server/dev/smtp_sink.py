@@ -12,6 +12,8 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from stumpup.settings import SmtpSettings
 
+HOST = "127.0.0.1"
+
 
 @dataclass(frozen=True)
 class RecordedEmail:
@@ -61,16 +63,21 @@ class Mailbox:
         return "250 OK"
 
 
+def build_sink_settings(port: int) -> SmtpSettings:
+    return SmtpSettings(host=HOST, port=port, security="none", from_address="hello@stumpup.example")
+
+
 @asynccontextmanager
 async def run_smtp_sink(mailbox: Mailbox, port: int = 0) -> AsyncIterator[SmtpSettings]:
-    """Listen on `port` (0 selects a free one), and yield the settings that reach the sink."""
+    """Yield the settings that reach a new sink.
+
+    `port` is 0 for a free port, or one that the caller has bound with SO_REUSEPORT.
+    """
     server = await asyncio.get_running_loop().create_server(
-        lambda: SMTP(mailbox, hostname="localhost", enable_SMTPUTF8=True), "127.0.0.1", port
+        lambda: SMTP(mailbox, hostname="localhost", enable_SMTPUTF8=True),
+        HOST,
+        port,
+        reuse_port=port != 0,
     )
     async with server:
-        yield SmtpSettings(
-            host="127.0.0.1",
-            port=server.sockets[0].getsockname()[1],
-            security="none",
-            from_address="hello@stumpup.example",
-        )
+        yield build_sink_settings(server.sockets[0].getsockname()[1])

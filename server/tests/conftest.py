@@ -3,6 +3,7 @@
 import socket
 from dataclasses import replace
 from datetime import UTC, datetime
+from functools import partial
 
 import asyncpg
 import pytest
@@ -20,6 +21,7 @@ from stumpup.database import create_engine, create_session_factory
 from stumpup.ledger.models import Availability
 from stumpup.settings import Settings
 from tests.factories import Factory
+from tests.scenarios import insert_scenario
 
 # A fixture created with the factory's defaults kicks off on Thursday 14 January at 19:00.
 START_TIME = datetime(2027, 1, 11, 19, 0, tzinfo=UTC)
@@ -142,6 +144,11 @@ def create_client(app, settings, factory):
 
 
 @pytest.fixture
+def create_scenario(factory, create_client):
+    return partial(insert_scenario, factory, create_client)
+
+
+@pytest.fixture
 async def organiser(factory):
     return await factory.create_user("Alex Doyle", email="alex@example.com")
 
@@ -188,3 +195,10 @@ async def pending_attendee(factory, fixture, player):
 @pytest.fixture
 async def unpaid_attendee(factory, pending_attendee):
     return await factory.update_row(pending_attendee, availability=Availability.IN)
+
+
+@pytest.fixture
+async def full_fixture(factory, fixture, unpaid_attendee):
+    """`fixture` at its capacity of 2, which `player` and another member fill."""
+    await factory.create_attendee(fixture, availability=Availability.IN)
+    return await factory.update_row(fixture, capacity=2)

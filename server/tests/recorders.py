@@ -25,6 +25,12 @@ def record_statements(engine):
         event.remove(engine.sync_engine, "before_cursor_execute", append_statement)
 
 
+async def count_queries(client, path, engine):
+    with record_statements(engine) as statements:
+        (await client.get(path)).raise_for_status()
+    return len(statements)
+
+
 @asynccontextmanager
 async def record_events(database_url):
     """Yield a list that, after the block, holds the events committed inside it."""

@@ -1,22 +1,14 @@
 """Who may call each route that identifies a squad, fixture or attendee."""
 
 import re
-from typing import NamedTuple
 from uuid import uuid4
 
 import pytest
 
 from stumpup.squads.models import Membership
+from tests.routes import API_ROUTES, Route
 
 SCOPED_PATH_PATTERN = re.compile(r"/(squads|fixtures|attendees)/\{")
-
-
-class Route(NamedTuple):
-    method: str
-    path: str
-
-    def __str__(self):
-        return f"{self.method} {self.path}"
 
 
 MEMBER_ROUTES = [
@@ -76,15 +68,10 @@ async def get_status_code(client, route, path_parameters):
     return response.status_code
 
 
-def test_table_covers_every_scoped_route(api):
-    documented_routes = {
-        Route(method.upper(), path)
-        for path, operations in api.openapi()["paths"].items()
-        for method in operations
-        if SCOPED_PATH_PATTERN.match(path)
-    }
+def test_table_covers_every_scoped_route():
+    scoped_routes = {route for route in API_ROUTES if SCOPED_PATH_PATTERN.match(route.path)}
 
-    assert set(ALL_ROUTES) == documented_routes
+    assert set(ALL_ROUTES) == scoped_routes
 
 
 @pytest.mark.parametrize("route", ALL_ROUTES, ids=str)

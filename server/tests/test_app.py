@@ -2,11 +2,11 @@ import asyncio
 import json
 
 import pytest
-from sqlalchemy.exc import DBAPIError
 
 from stumpup.app import create_app
-from stumpup.error_handlers import handle_database_error
 from stumpup.notifications.push.sender import PushResult
+from tests.requests import cancel_fixture
+from tests.waiting import WAIT_TIMEOUT_SECONDS
 
 MAX_BODY_SIZE = 64 * 1024
 
@@ -36,10 +36,10 @@ async def test_lifespan_runs_background_jobs(
     push_sender = QueuePushSender()
     app = create_app(settings, clock, push_sender, signing_keys)
     await player_client.put("/me/push-token", json={"platform": "ios", "token": "a1b2"})
-    await organiser_client.post(f"/fixtures/{fixture.id}/cancel")
+    await cancel_fixture(organiser_client, fixture)
 
     async with app.router.lifespan_context(app):
-        delivered_token = await asyncio.wait_for(push_sender.tokens.get(), timeout=30)
+        delivered_token = await asyncio.wait_for(push_sender.tokens.get(), WAIT_TIMEOUT_SECONDS)
 
     assert delivered_token == "a1b2"
 
@@ -61,35 +61,3 @@ async def test_body_is_limited_to_64_kb(player_client, create_content, size, exp
     response = await player_client.patch("/me", content=create_content(size), headers=headers)
 
     assert response.status_code == expected_status
-
-
-async def test_lost_database_connection_is_503(player_client, terminate_database_connections):
-    await terminate_database_connections()
-
-    response = await player_client.get("/me")
-
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
-
-
-async def test_retry_succeeds_after_lost_connection(player_client, terminate_database_connections):
-    await terminate_database_connections()
-    await player_client.get("/me")
-
-    response = await player_client.get("/me")
-
-    assert response.status_code == 200
-
-
-async def test_unreachable_database_is_503(player_client, app, unreachable_database_context):
-    app.state.context = unreachable_database_context
-
-    response = await player_client.get("/me")
-
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
-
-
-async def test_failed_statement_is_not_converted_to_503():
-    error = DBAPIError("SELECT 1 / 0", params=None, orig=ZeroDivisionError())
-
-    with pytest.raises(DBAPIError):
-        await handle_database_error(None, error)

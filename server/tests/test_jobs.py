@@ -7,6 +7,7 @@ from stumpup.jobs import run_background_jobs, run_due_jobs
 from stumpup.notifications.announcements import notify_invitation, notify_payment_details_changed
 from stumpup.notifications.push.sender import PushResult
 from tests.delivery_helpers import commit_call, register_push_token, run_unresponsive_mail_server
+from tests.waiting import WAIT_TIMEOUT_SECONDS
 
 
 @dataclass
@@ -31,7 +32,7 @@ async def start_delivery(context, factory, squad, fixture, player, push_sender):
 
     async def invite_and_wait_for_push():
         await commit_call(context, notify_invitation, squad, fixture)
-        await asyncio.wait_for(push_sender.called.wait(), timeout=60)
+        await asyncio.wait_for(push_sender.called.wait(), WAIT_TIMEOUT_SECONDS)
 
     return invite_and_wait_for_push
 

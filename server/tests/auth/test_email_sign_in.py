@@ -7,6 +7,7 @@ from pydantic import SecretStr
 from stumpup.auth.models import SignInCode
 from stumpup.schemas import serialize_timestamp
 from stumpup.users.models import User
+from tests.requests import get_error
 
 
 async def test_start_emails_the_address(start_sign_in, mailbox):
@@ -110,7 +111,7 @@ async def test_code_expires_after_10_minutes(request_code, verify_code, clock):
 
     response = await verify_code(code)
 
-    assert (response.status_code, response.json()["code"]) == (400, "sign_in_code_expired")
+    assert get_error(response) == (400, "sign_in_code_expired")
 
 
 async def test_concurrent_requests_use_code_once(request_code, verify_code):
@@ -161,7 +162,7 @@ async def test_smtp_refusal_is_reported(start_sign_in, mailbox, smtp_reply, expe
 
     response = await start_sign_in()
 
-    assert (response.status_code, response.json()["code"]) == expected_error
+    assert get_error(response) == expected_error
 
 
 async def test_failed_resend_keeps_previous_code(request_code, start_sign_in, verify_code, mailbox):

@@ -3,13 +3,14 @@ from datetime import timedelta
 import pytest
 
 from stumpup.auth.models import AuthSession
+from tests.requests import get_error
 
 
 @pytest.mark.parametrize("authorization", ["", "Bearer", "Bearer unknown", "Basic c2FtOg=="])
 async def test_request_without_session_is_401(anonymous_client, authorization):
     response = await anonymous_client.get("/me", headers={"Authorization": authorization})
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+    assert get_error(response) == (401, "unauthenticated")
 
 
 async def test_token_is_not_stored_as_text(factory, player):

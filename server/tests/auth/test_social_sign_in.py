@@ -7,13 +7,10 @@ import pytest
 from dev.social import FakeSigningKeys
 from stumpup.auth.models import SocialProvider
 from stumpup.users.models import User
+from tests.requests import get_error
 
 PROVIDERS = list(SocialProvider)
 TOKEN_INVALID = (400, "social_token_invalid")
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 @pytest.mark.parametrize("provider", PROVIDERS)

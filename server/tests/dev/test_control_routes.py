@@ -4,6 +4,7 @@ import pytest
 
 from stumpup.rate_limits.models import RateCounter
 from stumpup.schemas import serialize_timestamp
+from tests.requests import cancel_fixture
 
 
 async def get_json(client, path):
@@ -138,7 +139,7 @@ async def test_reset_ends_existing_reminder_schedules(anonymous_client, reminder
 async def test_reset_discards_delivery_retries(organiser_client, fixture, clock, mailbox):
     first_attempt_at = clock.get_time()
     mailbox.refusal = "451 Try again later"
-    await organiser_client.post(f"/fixtures/{fixture.id}/cancel")
+    await cancel_fixture(organiser_client, fixture)
     await freeze_clock(organiser_client, first_attempt_at)
     mailbox.refusal = None
 

@@ -10,7 +10,7 @@ import httpx
 import pytest
 from sqlalchemy import text
 
-TIMEOUT_SECONDS = 60
+from tests.waiting import WAIT_TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -41,7 +41,7 @@ def read_startup_line(process):
 def test_output_after_the_address_is_only_the_sign_in_code(start_server):
     process = start_server()
     base_url = read_startup_line(process)["base_url"]
-    with httpx.Client(base_url=base_url, timeout=TIMEOUT_SECONDS) as client:
+    with httpx.Client(base_url=base_url, timeout=WAIT_TIMEOUT_SECONDS) as client:
         client.post("/auth/email/start", json={"email": "sam@example.com"})
         [email] = client.get("/dev/emails").json()
 
@@ -57,7 +57,7 @@ async def test_signal_drops_the_temporary_database(start_server, engine, signal_
     database_name = read_startup_line(process)["database_name"]
 
     process.send_signal(signal_number)
-    process.wait(TIMEOUT_SECONDS)
+    process.wait(WAIT_TIMEOUT_SECONDS)
 
     async with engine.connect() as connection:
         database_names = await connection.scalars(text("SELECT datname FROM pg_database"))

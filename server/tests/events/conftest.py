@@ -1,6 +1,5 @@
 """Sockets connect to a real uvicorn server, which shares only PostgreSQL with the HTTP clients."""
 
-import json
 from contextlib import AsyncExitStack
 
 import pytest
@@ -8,7 +7,7 @@ from websockets.asyncio.client import connect
 
 from stumpup.app import create_app
 from stumpup.events.publishing import publish_events
-from tests.events.frames import receive_frame
+from tests.events.frames import receive_frame, send_token_frame
 from tests.servers import serve_app
 
 
@@ -27,8 +26,7 @@ async def open_socket(served_app):
 def start_handshake(open_socket):
     async def send_client_token(client):
         socket = await open_socket()
-        token = client.headers["Authorization"].removeprefix("Bearer ")
-        await socket.send(json.dumps({"token": token}))
+        await send_token_frame(socket, client)
         return socket
 
     return send_client_token

@@ -4,12 +4,20 @@ import json
 import pytest
 from websockets import ConnectionClosed
 
-# Only bounds a failing test.
-RECEIVE_TIMEOUT_SECONDS = 30
+from tests.waiting import WAIT_TIMEOUT_SECONDS
+
+
+def build_fixture_event(fixture):
+    return {"type": "squad_changed", "squadId": str(fixture.squad_id), "fixtureId": str(fixture.id)}
+
+
+async def send_token_frame(socket, client):
+    token = client.headers["Authorization"].removeprefix("Bearer ")
+    await socket.send(json.dumps({"token": token}))
 
 
 async def receive_frame(socket):
-    return json.loads(await asyncio.wait_for(socket.recv(), RECEIVE_TIMEOUT_SECONDS))
+    return json.loads(await asyncio.wait_for(socket.recv(), WAIT_TIMEOUT_SECONDS))
 
 
 async def receive_close_code(socket):

@@ -6,6 +6,7 @@ import pytest
 
 from stumpup.events.schemas import InboxChangedEvent, SquadChangedEvent
 from tests.events.frames import receive_close_code, receive_frame
+from tests.requests import remove_member
 
 
 @pytest.fixture
@@ -16,7 +17,7 @@ def squad_event(squad):
 @pytest.fixture
 def remove_player(organiser_client, squad, player):
     async def delete_membership():
-        response = await organiser_client.delete(f"/squads/{squad.id}/members/{player.id}")
+        response = await remove_member(organiser_client, squad, player)
         response.raise_for_status()
 
     return delete_membership

@@ -6,7 +6,7 @@ import pytest
 
 from stumpup.events.hub import EventHub, Subscription
 from stumpup.events.listener import EventListener
-from tests.events.frames import RECEIVE_TIMEOUT_SECONDS
+from tests.waiting import WAIT_TIMEOUT_SECONDS
 
 
 @dataclass
@@ -77,7 +77,7 @@ async def registration_during_outage(hub, connection, subscription):
 async def test_heartbeat_timeout_closes_subscription(connection, subscription):
     connection.is_half_open = True
 
-    assert await asyncio.wait_for(subscription.frames.get(), RECEIVE_TIMEOUT_SECONDS) is None
+    assert await asyncio.wait_for(subscription.frames.get(), WAIT_TIMEOUT_SECONDS) is None
 
 
 async def test_registration_waits_while_not_listening(registration_during_outage):
@@ -87,6 +87,6 @@ async def test_registration_waits_while_not_listening(registration_during_outage
 async def test_registration_completes_after_reconnection(connection, registration_during_outage):
     connection.is_refused = False
 
-    await asyncio.wait([registration_during_outage], timeout=RECEIVE_TIMEOUT_SECONDS)
+    await asyncio.wait([registration_during_outage], timeout=WAIT_TIMEOUT_SECONDS)
 
     assert registration_during_outage.done()

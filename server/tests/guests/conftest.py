@@ -1,6 +1,6 @@
 import pytest
 
-from stumpup.ledger.models import Attendee, Availability
+from stumpup.ledger.models import Attendee
 from tests.html_document import HtmlDocument
 
 
@@ -34,9 +34,3 @@ def list_guests(factory, fixture):
         )
 
     return list_guest_rows
-
-
-@pytest.fixture
-async def full_fixture(factory, fixture, unpaid_attendee):
-    await factory.create_attendee(fixture, availability=Availability.IN)
-    return await factory.update_row(fixture, capacity=2)

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.ledger.requests import get_error, put_availability, put_own_availability
+from tests.requests import get_error, put_availability, put_own_availability
 
 
 @pytest.mark.parametrize("availability", ["in", "out"])

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.ledger.requests import get_error, post_claim
+from tests.requests import get_error, post_claim
 
 
 async def test_claim_records_current_fee(player_client, factory, fixture, unpaid_attendee):

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from stumpup.ledger.models import Attendee, PaymentEvent
-from tests.ledger.requests import (
+from tests.requests import (
     post_claim,
     post_guest,
     put_availability,

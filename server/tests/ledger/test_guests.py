@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from stumpup.ledger.models import Attendee
-from tests.ledger.requests import get_error, post_guest
+from tests.requests import get_error, post_guest
 
 
 def get_guest_names(ledger):

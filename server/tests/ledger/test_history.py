@@ -2,7 +2,7 @@ from unittest.mock import ANY
 
 from stumpup.ledger.models import PaymentEvent
 from stumpup.schemas import serialize_timestamp
-from tests.ledger.requests import post_claim, put_payment
+from tests.requests import post_claim, put_payment
 
 
 async def get_history(client, attendee):

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from stumpup.schemas import serialize_timestamp
-from tests.ledger.requests import put_payment
+from tests.requests import put_payment
 
 
 @pytest.fixture
@@ -18,9 +18,7 @@ def store_payment(factory, unpaid_attendee):
 
 
 async def test_mark_paid_records_fee(organiser_client, unpaid_attendee):
-    response = await organiser_client.put(
-        f"/attendees/{unpaid_attendee.id}/payment", json={"payment": "paid"}
-    )
+    response = await put_payment(organiser_client, unpaid_attendee, "paid")
 
     row = response.json()
     assert (row["payment"], row["paymentAmountPence"], row["owedPence"]) == ("paid", 500, 0)

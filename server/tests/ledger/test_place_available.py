@@ -1,6 +1,6 @@
 import pytest
 
-from tests.ledger.requests import put_availability, put_own_availability
+from tests.requests import put_availability, put_own_availability
 
 
 @pytest.fixture

@@ -2,8 +2,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.ledger.requests import put_own_availability
+from tests.events.frames import build_fixture_event
 from tests.recorders import record_events
+from tests.requests import put_own_availability
 
 
 @pytest.mark.parametrize(
@@ -25,9 +26,7 @@ async def test_write_publishes_fixture_change(
     async with record_events(database_url) as events:
         await organiser_client.request(method, path, json=body)
 
-    assert events == [
-        {"type": "squad_changed", "squadId": str(fixture.squad_id), "fixtureId": str(fixture.id)}
-    ]
+    assert events == [build_fixture_event(fixture)]
 
 
 async def test_refused_write_publishes_nothing(player_client, database_url, full_fixture):

@@ -2,8 +2,8 @@
 
 import pytest
 
-from tests.ledger.requests import put_payment
-from tests.recorders import record_statements
+from tests.recorders import count_queries, record_statements
+from tests.requests import put_payment
 
 
 @pytest.mark.parametrize(
@@ -22,10 +22,11 @@ async def test_read_uses_fixed_query_count(
         await factory.create_attendee(fixture, availability="in")
         await factory.create_guest(await factory.create_fixture(squad), availability="in")
 
-    with record_statements(engine) as statements:
-        (await organiser_client.get(path_template.format(fixture=fixture))).raise_for_status()
+    query_count = await count_queries(
+        organiser_client, path_template.format(fixture=fixture), engine
+    )
 
-    assert len(statements) <= max_query_count
+    assert query_count <= max_query_count
 
 
 async def test_mark_paid_uses_at_most_9_queries(organiser_client, engine, claimed_attendee):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.ledger.requests import get_error, put_availability, put_payment
+from tests.requests import get_error, put_availability, put_payment
 
 
 async def test_removal_sets_row_to_removed_and_out(organiser_client, factory, unpaid_attendee):

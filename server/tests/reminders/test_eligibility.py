@@ -3,6 +3,7 @@ import pytest
 from stumpup.ledger.models import Availability, PaymentState
 from stumpup.reminders.models import Reminder
 from stumpup.squads.models import Membership
+from tests.requests import get_error
 
 
 @pytest.fixture
@@ -22,7 +23,7 @@ async def test_ineligible_attendee_is_refused(organiser_client, pending_attendee
 
     response = await organiser_client.post(f"/attendees/{pending_attendee.id}/remind")
 
-    assert (response.status_code, response.json()["code"]) == (409, "reminder_not_eligible")
+    assert get_error(response) == (409, "reminder_not_eligible")
 
 
 @pytest.mark.parametrize(

@@ -6,7 +6,6 @@ from itertools import pairwise
 
 import pytest
 from httpx import AsyncClient
-from hypothesis import HealthCheck, given, seed, settings
 from hypothesis import strategies as st
 from sqlmodel import delete
 
@@ -27,6 +26,7 @@ from tests.delivery_helpers import (
     commit_call,
     register_push_token,
 )
+from tests.properties import check_property
 
 REMINDER_TITLES = ("£5.00 to pay", "Are you playing?")
 
@@ -140,17 +140,7 @@ async def run_simulation(context, factory, organiser, player, organiser_client, 
     return run_steps
 
 
-def check_random_steps(test_function):
-    configure = settings(
-        max_examples=15,
-        deadline=None,
-        database=None,
-        suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
-    )
-    return seed(12)(configure(given(steps=STEPS)(test_function)))
-
-
-@check_random_steps
+@check_property(max_examples=15, steps=STEPS)
 async def test_sent_reminders_are_at_least_12_hours_apart(run_simulation, factory, steps):
     simulation = await run_simulation(steps)
 
@@ -159,7 +149,7 @@ async def test_sent_reminders_are_at_least_12_hours_apart(run_simulation, factor
     assert all(later - earlier >= timedelta(hours=12) for earlier, later in pairwise(sent_times))
 
 
-@check_random_steps
+@check_property(max_examples=15, steps=STEPS)
 async def test_every_reminder_has_exactly_one_outcome(run_simulation, steps):
     simulation = await run_simulation(steps)
 

@@ -3,12 +3,13 @@ import pytest
 from stumpup.notifications.delivery import deliver_notifications
 from stumpup.reminders.scheduler import reserve_due_reminders
 from tests.delivery_helpers import PERMANENT_REFUSAL
+from tests.events.frames import build_fixture_event
 from tests.recorders import record_events
 
 
 @pytest.fixture
 def fixture_event(fixture):
-    return {"type": "squad_changed", "squadId": str(fixture.squad_id), "fixtureId": str(fixture.id)}
+    return build_fixture_event(fixture)
 
 
 @pytest.fixture

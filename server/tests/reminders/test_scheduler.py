@@ -11,6 +11,7 @@ from stumpup.reminders.models import Reminder
 from stumpup.reminders.scheduler import reserve_due_reminders
 from stumpup.schemas import serialize_timestamp
 from tests.recorders import record_statements
+from tests.requests import cancel_fixture, post_claim
 
 HOUR = timedelta(hours=1)
 FIRST_HOUR = -50
@@ -69,7 +70,7 @@ async def test_manual_and_scheduled_reminders_share_guard(
 async def test_fixture_created_at_short_notice_skips_earlier_lead_times(
     run_jobs_at, set_offset_hours, list_offsets, organiser_client, player_client, fixture
 ):
-    await organiser_client.post(f"/fixtures/{fixture.id}/cancel")
+    await cancel_fixture(organiser_client, fixture)
     set_offset_hours(-10)
     body = {
         "id": str(uuid4()),
@@ -109,7 +110,7 @@ async def test_schedule_expires_73_hours_after_kickoff(run_jobs_at, get_log):
 
 async def test_claim_stops_reminders(run_jobs_at, list_offsets, player_client, fixture):
     await run_jobs_at(-48)
-    await player_client.post(f"/fixtures/{fixture.id}/claim")
+    await post_claim(player_client, fixture)
 
     await run_jobs_at(-24, -3, 24)
 
@@ -118,7 +119,7 @@ async def test_claim_stops_reminders(run_jobs_at, list_offsets, player_client, f
 
 async def test_cancellation_stops_reminders(run_jobs_at, list_offsets, organiser_client, fixture):
     await run_jobs_at(-48)
-    await organiser_client.post(f"/fixtures/{fixture.id}/cancel")
+    await cancel_fixture(organiser_client, fixture)
 
     await run_jobs_at(-24, -3, 24)
 

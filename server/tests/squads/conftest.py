@@ -1,7 +1,9 @@
 import pytest
 
+from tests.requests import remove_member
+
 
 @pytest.fixture
 async def removed_player(organiser_client, squad, player):
-    await organiser_client.delete(f"/squads/{squad.id}/members/{player.id}")
+    await remove_member(organiser_client, squad, player)
     return player

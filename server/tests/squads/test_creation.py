@@ -1,15 +1,10 @@
 import asyncio
 import re
-from uuid import uuid4
 
 import pytest
 
 from stumpup.squads.models import Squad
-
-
-def build_squad_body(**overrides):
-    defaults = {"name": "Thursday Fives", "sport": "Five-a-side", "defaultFeePence": 500}
-    return {"id": str(uuid4())} | defaults | overrides
+from tests.bodies import build_squad_body
 
 
 async def test_creator_becomes_the_organiser_of_an_empty_squad(organiser_client, organiser, clock):
@@ -53,6 +48,15 @@ async def test_lead_hours_are_stored_in_descending_order(organiser_client):
     response = await organiser_client.post("/squads", json=body)
 
     assert response.json()["reminderLeadHours"] == [168, 24, 1]
+
+
+@pytest.mark.parametrize("lead_hours", [[], [5, 4, 3, 2, 1]])
+async def test_zero_to_five_lead_times_are_accepted(organiser_client, lead_hours):
+    body = build_squad_body(reminderLeadHours=lead_hours)
+
+    response = await organiser_client.post("/squads", json=body)
+
+    assert response.json()["reminderLeadHours"] == lead_hours
 
 
 @pytest.mark.parametrize(

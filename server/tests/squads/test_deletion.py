@@ -1,5 +1,8 @@
+import pytest
+
 from stumpup.ledger.models import Attendee
 from stumpup.squads.models import PaymentDetails, Squad
+from tests.requests import cancel_fixture, put_payment
 
 
 async def test_squad_with_an_upcoming_fixture_cannot_be_deleted(organiser_client, fixture):
@@ -10,24 +13,23 @@ async def test_squad_with_an_upcoming_fixture_cannot_be_deleted(organiser_client
 
 
 async def test_cancelled_fixture_does_not_block_deletion(organiser_client, fixture):
-    await organiser_client.post(f"/fixtures/{fixture.id}/cancel")
+    await cancel_fixture(organiser_client, fixture)
 
     response = await organiser_client.delete(f"/squads/{fixture.squad_id}")
 
     assert response.status_code == 204
 
 
-async def test_deletion_removes_past_ledgers_and_payment_details(
-    organiser_client, factory, clock, fixture, unpaid_attendee
+@pytest.mark.parametrize("model", [Squad, Attendee, PaymentDetails])
+async def test_deletion_removes_every_row_of_the_squad(
+    organiser_client, factory, clock, fixture, unpaid_attendee, model
 ):
-    await organiser_client.put(f"/attendees/{unpaid_attendee.id}/payment", json={"payment": "paid"})
+    await put_payment(organiser_client, unpaid_attendee, "paid")
     clock.frozen_at = fixture.kickoff_at
 
     await organiser_client.delete(f"/squads/{fixture.squad_id}")
 
-    assert await factory.list_rows(Squad) == []
-    assert await factory.list_rows(Attendee) == []
-    assert await factory.list_rows(PaymentDetails) == []
+    assert await factory.list_rows(model) == []
 
 
 async def test_repeated_deletion_succeeds(organiser_client, squad):

@@ -3,6 +3,9 @@ from datetime import timedelta
 import pytest
 
 REQUIRED_FIELDS = ["name", "sport", "defaultFeePence", "reminderLeadHours"]
+from tests.routes import BODY_SCHEMAS, Route
+
+UPDATE_SCHEMA = BODY_SCHEMAS[Route("PATCH", "/squads/{squad_id}")]
 
 
 async def test_edit_changes_only_the_given_fields(organiser_client, squad):
@@ -23,11 +26,12 @@ async def test_null_for_a_required_field_is_refused(organiser_client, squad, fie
 
 
 @pytest.mark.parametrize("field", REQUIRED_FIELDS)
-def test_openapi_field_is_optional_but_not_nullable(api, field):
-    schema = api.openapi()["components"]["schemas"]["SquadUpdateRequest"]
+def test_openapi_field_is_not_nullable(field):
+    assert UPDATE_SCHEMA["properties"][field]["type"] in {"string", "integer", "array"}
 
-    assert "required" not in schema
-    assert schema["properties"][field]["type"] in {"string", "integer", "array"}
+
+def test_openapi_fields_are_optional():
+    assert "required" not in UPDATE_SCHEMA
 
 
 async def test_default_fee_edit_keeps_fixture_fees(organiser_client, factory, squad, fixture):

@@ -1,10 +1,7 @@
 import asyncio
 
 from stumpup.squads.models import PaymentDetails
-
-
-async def transfer_squad(client, squad, user):
-    return await client.put(f"/squads/{squad.id}/organiser", json={"userId": str(user.id)})
+from tests.requests import transfer_squad
 
 
 async def test_previous_organiser_becomes_a_player(organiser_client, squad, player):

@@ -3,6 +3,8 @@ from urllib.parse import quote
 
 import pytest
 
+from tests.requests import join_squad
+
 UNKNOWN_INVITE_PATH = "/invites/ZZZZ9999"
 
 
@@ -64,7 +66,7 @@ async def test_unknown_code_is_invalid(non_member_client, squad, typed_code):
 async def test_regenerating_revokes_the_previous_code(organiser_client, non_member_client, squad):
     await organiser_client.post(f"/squads/{squad.id}/invite")
 
-    response = await non_member_client.post(f"/invites/{squad.invite_code}/join")
+    response = await join_squad(non_member_client, squad)
 
     assert response.json()["code"] == "invite_invalid"
 

@@ -6,7 +6,8 @@ import pytest
 from stumpup.ledger.models import Attendee, Availability
 from stumpup.squads.models import Membership
 from stumpup.users.models import User
-from tests.fixtures.bodies import build_fixture_body
+from tests.bodies import build_fixture_body
+from tests.requests import join_squad, remove_member
 
 
 @pytest.fixture
@@ -27,10 +28,6 @@ async def full_squad(session_factory, clock, squad):
             for index, user in enumerate(users)
         )
     return squad
-
-
-async def join_squad(client, squad):
-    return await client.post(f"/invites/{squad.invite_code}/join")
 
 
 async def test_joining_makes_the_caller_a_player(non_member_client, squad):
@@ -90,7 +87,7 @@ async def test_joins_concurrent_with_a_new_fixture_all_get_a_row(
 async def test_rejoining_restores_upcoming_rows_as_pending(
     player_client, factory, squad, player, unpaid_attendee
 ):
-    await player_client.delete(f"/squads/{squad.id}/members/{player.id}")
+    await remove_member(player_client, squad, player)
 
     await join_squad(player_client, squad)
 

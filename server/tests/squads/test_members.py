@@ -4,16 +4,7 @@ from stumpup.errors import ConflictError
 from stumpup.ledger.models import Availability
 from stumpup.notifications.models import Notification, NotificationKind
 from stumpup.squads.members import leave_all_squads
-
-
-@pytest.fixture
-async def full_fixture(factory, fixture, unpaid_attendee):
-    await factory.create_guest(fixture, availability=Availability.IN)
-    return await factory.update_row(fixture, capacity=2)
-
-
-async def remove_member(client, squad, user):
-    return await client.delete(f"/squads/{squad.id}/members/{user.id}")
+from tests.requests import remove_member
 
 
 async def test_members_are_listed_organiser_first_and_then_by_name(player_client, factory, squad):

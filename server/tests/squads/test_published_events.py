@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.recorders import record_events
+from tests.requests import join_squad, remove_member, transfer_squad
 
 
 def build_squad_event(squad, fixture_id=None):
@@ -33,7 +34,7 @@ async def test_squad_write_publishes_a_squad_change(
 
 async def test_handover_publishes_a_squad_change(organiser_client, squad, player, database_url):
     async with record_events(database_url) as events:
-        await organiser_client.put(f"/squads/{squad.id}/organiser", json={"userId": str(player.id)})
+        await transfer_squad(organiser_client, squad, player)
 
     assert events == [build_squad_event(squad)]
 
@@ -74,7 +75,7 @@ async def test_joining_publishes_access_before_the_squad_change(
     squad = await factory.create_squad(organiser)
 
     async with record_events(database_url) as events:
-        await player_client.post(f"/invites/{squad.invite_code}/join")
+        await join_squad(player_client, squad)
 
     assert events == [build_access_event(player), build_squad_event(squad)]
 
@@ -83,6 +84,6 @@ async def test_removal_publishes_access_before_the_squad_change(
     organiser_client, squad, player, database_url
 ):
     async with record_events(database_url) as events:
-        await organiser_client.delete(f"/squads/{squad.id}/members/{player.id}")
+        await remove_member(organiser_client, squad, player)
 
     assert events == [build_access_event(player), build_squad_event(squad)]

@@ -3,13 +3,7 @@ from datetime import timedelta
 import pytest
 
 from stumpup.ledger.models import Availability
-from tests.recorders import record_statements
-
-
-async def count_queries(client, path, engine):
-    with record_statements(engine) as statements:
-        (await client.get(path)).raise_for_status()
-    return len(statements)
+from tests.recorders import count_queries
 
 
 @pytest.mark.parametrize(

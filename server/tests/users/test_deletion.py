@@ -6,6 +6,7 @@ from sqlmodel import SQLModel
 
 from stumpup.auth.models import SocialIdentity
 from stumpup.users.models import User
+from tests.requests import get_error, post_claim, transfer_squad
 
 # The name, the payment reference's suffix, the email, the social subject and the push token.
 PERSONAL_VALUES = ["Hughes", "DAN H", "dan@example.com", "google-subject", "device-token"]
@@ -27,7 +28,7 @@ async def paid_past_fixture(organiser_client, player_client, fixture, unpaid_att
     attendee_path = f"/attendees/{unpaid_attendee.id}"
     responses = [
         await organiser_client.post(f"{attendee_path}/remind"),
-        await player_client.post(f"/fixtures/{fixture.id}/claim"),
+        await post_claim(player_client, fixture),
         await organiser_client.put(f"{attendee_path}/payment", json={"payment": "paid"}),
     ]
     assert all(response.is_success for response in responses)
@@ -55,7 +56,7 @@ async def test_personal_data_is_erased_from_every_table(
 async def test_former_organisers_name_is_erased_from_every_table(
     organiser_client, player, squad, paid_past_fixture, engine
 ):
-    await organiser_client.put(f"/squads/{squad.id}/organiser", json={"userId": str(player.id)})
+    await transfer_squad(organiser_client, squad, player)
 
     await organiser_client.delete("/me")
 
@@ -106,7 +107,7 @@ async def test_every_session_is_revoked(player_client, create_client, player):
 async def test_organiser_cannot_delete_account(organiser_client, squad):
     response = await organiser_client.delete("/me")
 
-    assert (response.status_code, response.json()["code"]) == (409, "squads_still_organised")
+    assert get_error(response) == (409, "squads_still_organised")
 
 
 async def test_concurrent_deletions_delete_account(player_client, player, unpaid_attendee, factory):
@@ -119,7 +120,7 @@ async def test_only_one_of_concurrent_deletion_and_handover_succeeds(
     organiser_client, player_client, player, squad
 ):
     responses = await asyncio.gather(
-        organiser_client.put(f"/squads/{squad.id}/organiser", json={"userId": str(player.id)}),
+        transfer_squad(organiser_client, squad, player),
         player_client.delete("/me"),
     )
 

@@ -1,4 +1,4 @@
-"""The ledger's write requests."""
+"""The write requests that several test modules send."""
 
 from uuid import uuid4
 
@@ -29,6 +29,22 @@ async def post_guest(client, fixture, name="Jay", guest_id=None):
     return await client.post(
         f"/fixtures/{fixture.id}/guests", json={"id": str(guest_id or uuid4()), "name": name}
     )
+
+
+async def remove_member(client, squad, user):
+    return await client.delete(f"/squads/{squad.id}/members/{user.id}")
+
+
+async def cancel_fixture(client, fixture):
+    return await client.post(f"/fixtures/{fixture.id}/cancel")
+
+
+async def transfer_squad(client, squad, user):
+    return await client.put(f"/squads/{squad.id}/organiser", json={"userId": str(user.id)})
+
+
+async def join_squad(client, squad):
+    return await client.post(f"/invites/{squad.invite_code}/join")
 
 
 def get_error(response):
