@@ -65,7 +65,7 @@ async def test_each_notification_has_own_message_id(context, squad, fixture, mai
 
 
 @pytest.mark.parametrize("outage_hours", [1, 5])
-async def test_announcement_survives_mail_outage(context, mailbox, outage_hours):
+async def test_announcement_is_delivered_after_mail_outage(context, mailbox, outage_hours):
     mailbox.refusal = TEMPORARY_REFUSAL
     await deliver_after_delays(context, *[2] * 30 * outage_hours)
     mailbox.refusal = None

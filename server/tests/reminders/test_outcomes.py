@@ -146,7 +146,7 @@ async def test_worker_with_expired_lease_cannot_change_outcome(context, factory,
     assert await list_outcomes(factory) == [("sent", "email")]
 
 
-async def test_reservation_that_outlives_its_guard_expires(
+async def test_reservation_older_than_guard_interval_expires(
     remind_attendee, reserved_attendee, context, factory, clock
 ):
     clock.advance(timedelta(hours=12))

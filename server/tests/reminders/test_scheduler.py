@@ -88,7 +88,7 @@ async def test_fixture_created_at_short_notice_skips_earlier_lead_times(
     assert await list_offsets("suppressed") == []
 
 
-async def test_only_latest_missed_due_time_fires_after_downtime(run_jobs_at, list_offsets):
+async def test_only_latest_missed_due_time_is_sent_after_downtime(run_jobs_at, list_offsets):
     await run_jobs_at(-49, *range(-20, LAST_HOUR))
 
     assert await list_offsets("sent") == [-20, -3, 24, 48, 72]

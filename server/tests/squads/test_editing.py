@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-REQUIRED_FIELDS = ["name", "sport", "defaultFeePence", "reminderLeadHours"]
 from tests.routes import BODY_SCHEMAS, Route
 
+REQUIRED_FIELDS = ["name", "sport", "defaultFeePence", "reminderLeadHours"]
 UPDATE_SCHEMA = BODY_SCHEMAS[Route("PATCH", "/squads/{squad_id}")]
 
 

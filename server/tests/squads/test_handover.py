@@ -24,7 +24,7 @@ async def test_handover_deletes_the_payment_details(organiser_client, squad, pla
     assert response.json()["hasPaymentDetails"] is False
 
 
-async def test_payment_details_saved_concurrently_do_not_survive_a_handover(
+async def test_payment_details_saved_concurrently_are_deleted_by_handover(
     organiser_client, factory, squad, player
 ):
     body = {"accountName": "Alex Doyle", "paymentLinkUrl": "monzo.me/alex"}

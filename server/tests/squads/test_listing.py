@@ -33,7 +33,7 @@ async def get_only_squad(client):
     return squad
 
 
-async def test_other_peoples_squads_are_not_listed(non_member_client, squad):
+async def test_other_users_squads_are_not_listed(non_member_client, squad):
     assert (await non_member_client.get("/squads")).json() == []
 
 
@@ -65,7 +65,7 @@ async def test_squad_omits_the_invite_code_and_guest_token(player_client, squad,
     assert fixture.guest_token not in serialised_squad
 
 
-async def test_organiser_total_agrees_with_balances(organiser_client, squad, mixed_ledgers):
+async def test_organiser_total_equals_balances_total(organiser_client, squad, mixed_ledgers):
     balances = (await organiser_client.get(f"/squads/{squad.id}/balances")).json()
 
     assert (await get_only_squad(organiser_client))["owedPence"] == balances["owedPence"] == 3200

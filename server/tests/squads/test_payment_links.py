@@ -17,7 +17,7 @@ from stumpup.squads.payment_links import prefill_payment_link
         ),
     ],
 )
-def test_profile_link_gains_the_amount(url, expected_url):
+def test_profile_link_is_prefilled_with_amount(url, expected_url):
     assert prefill_payment_link(url, 550, "FIVES DAN H") == expected_url
 
 
