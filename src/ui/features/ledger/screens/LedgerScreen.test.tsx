@@ -17,6 +17,7 @@ async function renderLedger(attendees: LedgerAttendee[]) {
   const app = await renderApp({
     deviceState: { launchUrl: 'stumpup://f/fixture-1' },
     routes: {
+      'DELETE /me/push-token': () => new Response(null, { status: 204 }),
       'GET /fixtures/fixture-1': () => buildFixture(),
       'GET /fixtures/fixture-1/ledger': () => buildLedger({ attendees }),
     },
@@ -30,9 +31,11 @@ function getRowProps() {
   return screen.UNSAFE_getAllByType(ListRow).map(row => row.props);
 }
 
-function listRenderedRowTitles(previousRowProps: object[]) {
-  return getRowProps()
-    .filter(props => !previousRowProps.includes(props))
+/** Ignores rows mounted since `previousRowProps`: FlashList mounts its off-screen buffer late. */
+function listRerenderedRowTitles(previousRowProps: ReturnType<typeof getRowProps>) {
+  const currentRowProps = getRowProps();
+  return previousRowProps
+    .filter(props => !currentRowProps.includes(props))
     .map(props => props.title);
 }
 
@@ -57,7 +60,7 @@ it('renders only the tapped row of 200 between Mark paid and the refetch', async
 
   expect(screen.getByLabelText('Collected £5.00')).toBeOnTheScreen();
   expect(previousRowProps.length).toBeGreaterThan(5);
-  expect(listRenderedRowTitles(previousRowProps)).toEqual(['Player 000']);
+  expect(listRerenderedRowTitles(previousRowProps)).toEqual(['Player 000']);
 });
 
 it('does not render a row with a queued action when another row is tapped', async () => {
@@ -69,7 +72,7 @@ it('does not render a row with a queued action when another row is tapped', asyn
 
   await fireEventAsync.press(screen.getByLabelText('Mark Player 001 paid'));
 
-  expect(listRenderedRowTitles(previousRowProps)).toEqual(['Player 001']);
+  expect(listRerenderedRowTitles(previousRowProps)).toEqual(['Player 001']);
 });
 
 it('enables Remind now again after a failed delivery', async () => {
