@@ -1,3 +1,4 @@
+export * from './forms/DiscardChangesSheet';
 export * from './forms/FieldFrame';
 export * from './forms/FormScreen';
 export * from './forms/FormTextField';

@@ -6,7 +6,7 @@ import {
   Button,
   CardList,
   CentredHeading,
-  ConfirmSheet,
+  DiscardChangesSheet,
   Sheet,
 } from '@ui/shared/components';
 
@@ -44,14 +44,8 @@ export function NameCard({ displayName }: { displayName: string }): ReactNode {
         <NameField form={form} onSubmit={submitForm} />
         <Button label={t('common.save')} isBusy={isSubmitting} onPress={submitForm} />
       </Sheet>
-      <ConfirmSheet
+      <DiscardChangesSheet
         isOpen={openSheet === 'discard'}
-        isDestructive
-        icon="pencil-off-outline"
-        title={t('forms.discard.title')}
-        message={t('forms.discard.message')}
-        confirmLabel={t('forms.discard.confirm')}
-        cancelLabel={t('forms.discard.cancel')}
         onConfirm={() => setOpenSheet(null)}
         onClose={() => setOpenSheet('edit')}
       />

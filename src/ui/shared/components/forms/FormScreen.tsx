@@ -1,15 +1,14 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues, FormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '../layout/Flex';
 import { Screen } from '../layout/Screen';
 import { ScreenFooter } from '../layout/ScreenFooter';
-import { ScreenScrollView } from '../layout/ScreenScrollView';
-import { ConfirmSheet } from '../overlays/ConfirmSheet';
 import { Button } from '../primitives/Button';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { FieldError } from './FieldFrame';
+import { FormScrollView } from './FormScrollView';
 
 type FormScreenProps<Input extends FieldValues> = {
   title: string;
@@ -27,7 +26,6 @@ export function FormScreen<Input extends FieldValues>({
   onSubmit,
   children,
 }: FormScreenProps<Input>): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -36,21 +34,15 @@ export function FormScreen<Input extends FieldValues>({
 
   return (
     <Screen title={title} backButton="close">
-      <ScreenScrollView canRefresh={false}>{children}</ScreenScrollView>
+      <FormScrollView>{children}</FormScrollView>
       <ScreenFooter>
         <Column gap="sm">
           {errors.root?.message !== undefined && <FieldError message={errors.root.message} />}
           <Button label={submitLabel} isBusy={isSubmitting} onPress={onSubmit} />
         </Column>
       </ScreenFooter>
-      <ConfirmSheet
+      <DiscardChangesSheet
         isOpen={blockedAction !== null}
-        isDestructive
-        icon="pencil-off-outline"
-        title={t('forms.discard.title')}
-        message={t('forms.discard.message')}
-        confirmLabel={t('forms.discard.confirm')}
-        cancelLabel={t('forms.discard.cancel')}
         onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

@@ -1,9 +1,10 @@
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, use, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, fontFamilies, MAX_FONT_SCALE, spacing } from '@ui/shared/theme';
 
 import { FieldFrame, type FieldFrameProps, getInputBoxStyle } from './FieldFrame';
+import { SetFocusedFieldContext, type ViewInstance } from './FormScrollView';
 
 export type TextFieldProps = FieldFrameProps &
   Omit<ComponentProps<typeof TextInput>, 'onBlur' | 'onFocus'> & {
@@ -23,21 +24,29 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const setFocusedField = use(SetFocusedFieldContext);
+  const inputBox = useRef<ViewInstance>(null);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    setFocusedField(inputBox.current);
+  }
 
   function handleBlur(): void {
     setIsFocused(false);
+    setFocusedField(null);
     onBlur?.();
   }
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <View style={getInputBoxStyle({ isFocused, hasError: error !== undefined })}>
+      <View ref={inputBox} style={getInputBoxStyle({ isFocused, hasError: error !== undefined })}>
         {leading}
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textPlaceholder}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
           {...inputProps}
