@@ -2,6 +2,8 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { isAccessDenied, NetworkError } from '@data/api/errors';
 
+import { deleteRevokedPaymentInstructions } from './revokedPaymentInstructions';
+
 const MAX_RETRY_COUNT = 1;
 
 export function createQueryClient(): QueryClient {
@@ -12,8 +14,9 @@ export function createQueryClient(): QueryClient {
         queryCache.findAll({ queryKey }).forEach(query => query.setState({ data: undefined }));
       }
     },
+    onSuccess: () => deleteRevokedPaymentInstructions(queryClient),
   });
-  return new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
     queryCache,
     defaultOptions: {
       queries: {
@@ -24,4 +27,5 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  return queryClient;
 }

@@ -1,5 +1,4 @@
-import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import { canViewPaymentDetails } from '@domain/attendance';
 import type { Fixture, FixtureSummary, Squad } from '@domain/contracts';
@@ -33,10 +32,4 @@ export function deleteRevokedPaymentInstructions(queryClient: QueryClient): void
       });
     }
   }
-}
-
-export function usePaymentInstructionsCleanup(fixture: Fixture): void {
-  const queryClient = useQueryClient();
-  const hasAccess = canViewPaymentDetails(fixture);
-  useEffect(() => deleteRevokedPaymentInstructions(queryClient), [queryClient, hasAccess]);
 }

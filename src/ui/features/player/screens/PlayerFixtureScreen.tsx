@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePaymentInstructionsCleanup } from '@data/queries/revokedPaymentInstructions';
 import type { Fixture } from '@domain/contracts';
 import type { PlayerPaymentStatus } from '@domain/playerStatus';
 import { FixtureHero, getFixtureHeaderStyle } from '@ui/features/fixture/components/FixtureHero';
@@ -24,7 +23,6 @@ export function PlayerFixtureScreen({ fixture }: { fixture: Fixture }): ReactNod
   const { t } = useTranslation();
   const now = useCurrentTime([fixture.kickoffAt]);
   const addToCalendar = useAddToCalendar(fixture);
-  usePaymentInstructionsCleanup(fixture);
 
   const isCancelled = fixture.status === 'cancelled';
   const payment = describePlayerPayment(fixture, now);
