@@ -10,10 +10,23 @@ import { pollDevRoute, type ServerClock } from './devApi';
 const DEVICE_KEY = 'device';
 const DATABASE_KEY = 'database';
 
+/** The navigator opens the address bar's path, which must not carry over to the next user. */
+function resetAddressOnSignOut(device: FakeDevice): void {
+  let previousToken = device.getState().sessionToken;
+  device.subscribe(() => {
+    const { sessionToken } = device.getState();
+    if (previousToken !== null && sessionToken === null) {
+      window.history.replaceState(null, '', '/');
+    }
+    previousToken = sessionToken;
+  });
+}
+
 /** Returns a fake device whose state is kept in localStorage, so a reload acts as a restart. */
 export function openBrowserDevice(): FakeDevice {
   const device = createFakeDevice(JSON.parse(localStorage.getItem(DEVICE_KEY) ?? '{}'));
   device.subscribe(() => localStorage.setItem(DEVICE_KEY, JSON.stringify(device.getState())));
+  resetAddressOnSignOut(device);
   window.addEventListener('online', () => device.updateState({ isOnline: true }));
   window.addEventListener('offline', () => device.updateState({ isOnline: false }));
   pollDevRoute<ServerClock>('clock', ({ now, isFrozen }) =>

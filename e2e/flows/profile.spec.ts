@@ -24,8 +24,6 @@ test('a second user on the same phone sees nothing of the first', async ({ openA
   await page.getByRole('button', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('textbox', { name: 'Email' }).waitFor();
-  // Unlike a phone, the preview reopens the path in the address bar after sign-in.
-  await page.evaluate(() => history.replaceState(null, '', '/'));
   // Without a response, Home can show only what is cached.
   await page.route('**/api/squads', route => route.fulfill({ status: 500 }));
 
