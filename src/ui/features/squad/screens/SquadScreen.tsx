@@ -1,4 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -46,13 +47,15 @@ export function SquadScreen({ route }: ScreenProps<'Squad'>): ReactNode {
   }
 
   const isOrganiser = squad.role === 'organiser';
+  // The Members tab has an Invite button of its own.
+  const hasInviteAction = isOrganiser && getFocusedRouteNameFromRoute(route) !== 'Members';
   const inviteAction: IconButtonProps = {
     icon: 'account-plus-outline',
     label: t('squad.invite'),
     onPress: () => setIsInviteSheetOpen(true),
   };
   return (
-    <Screen title={squad.name} action={isOrganiser ? inviteAction : undefined}>
+    <Screen title={squad.name} action={hasInviteAction ? inviteAction : undefined}>
       <SquadContext value={squad}>
         <OpenInviteSheetContext value={inviteAction.onPress}>
           <Tabs.Navigator backBehavior="none" screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>

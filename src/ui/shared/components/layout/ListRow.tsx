@@ -38,9 +38,7 @@ export function ListRow({
       {leading}
       <Row isFlexible>
         <Column isFlexible>
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant="label">{title}</Text>
           {subtitle !== undefined && (
             <Text variant="caption" color="textSecondary">
               {subtitle}
