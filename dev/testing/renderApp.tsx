@@ -23,6 +23,7 @@ export async function renderApp({
 }: RenderOptions = {}): Promise<TestDevice & { server: FakeServer }> {
   const server = installFakeServer({
     'GET /me': () => buildUser(),
+    'DELETE /me/push-token': () => new Response(null, { status: 204 }),
     'GET /squads': () => [],
     'GET /notifications': () => ({ items: [], nextCursor: null, unreadCount: 0 }),
     ...routes,

@@ -2,8 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import type { Squad } from '@domain/contracts';
 
-import { type Account, createScenario, expect, getDeviceState, test } from '../support';
-import { addRefundDue, createDebtScenario } from '../support/season';
+import {
+  type Account,
+  addRefundDue,
+  createDebtScenario,
+  createScenario,
+  expect,
+  getDeviceState,
+  test,
+} from '../support';
 
 function fetchBalances(organiser: Account, squad: Squad) {
   return organiser.sendRequest('GET', `/squads/${squad.id}/balances`);

@@ -1,4 +1,6 @@
 import {
+  addPastFixture,
+  createDebtScenario,
   createScenario,
   createSquad,
   DAY_MS,
@@ -8,7 +10,6 @@ import {
   savePaymentDetails,
   test,
 } from '../support';
-import { addPastFixture, createDebtScenario } from '../support/season';
 
 test("a player's claim appears on the Fixtures tab without a refresh", async ({
   server,

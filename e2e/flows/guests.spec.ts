@@ -2,22 +2,20 @@ import decodeQrCode from 'jsqr';
 import { PNG } from 'pngjs';
 
 import {
+  addGuests,
   createFixture,
   createScenario,
   DAY_MS,
   expect,
   getDeviceState,
-  KICKOFF_TIME,
-  test,
-} from '../support';
-import {
-  addGuests,
   getGuestUrl,
+  getLedgerRow,
+  KICKOFF_TIME,
   listGuests,
   openAddGuestSheet,
   submitGuestClaim,
-} from '../support/guests';
-import { getLedgerRow } from '../support/ledger';
+  test,
+} from '../support';
 
 const LEDGER_UPDATE_TIMEOUT_MS = 5000;
 

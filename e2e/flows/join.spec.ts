@@ -1,5 +1,13 @@
-import { createScenario, expect, type Server, test, updateDeviceState } from '../support';
-import { chooseName, generateEmail, signInWithEmail } from '../support/signIn';
+import {
+  chooseName,
+  createScenario,
+  expect,
+  generateEmail,
+  type Server,
+  signInWithEmail,
+  test,
+  updateDeviceState,
+} from '../support';
 
 async function createInvite(server: Server) {
   const { organiser, squad } = await createScenario(server, { players: [] });

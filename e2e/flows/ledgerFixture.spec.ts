@@ -1,21 +1,19 @@
 import {
+  addGuest,
   createFixture,
   createScenario,
   DAY_MS,
   expect,
   getDeviceState,
+  getLedgerRow,
+  getSheetButton,
   KICKOFF_TIME,
   SAMPLE_PLAYERS,
+  selectMenuItem,
+  selectRowAction,
   test,
   updateAttendees,
 } from '../support';
-import {
-  addGuest,
-  getLedgerRow,
-  getSheetButton,
-  selectMenuItem,
-  selectRowAction,
-} from '../support/ledger';
 
 const PLAYERS = SAMPLE_PLAYERS.slice(0, 2);
 

@@ -1,11 +1,14 @@
-import { createScenario, expect, SAMPLE_PLAYERS, test } from '../support';
 import {
+  createScenario,
+  expect,
   expectTotal,
   getLedgerRow,
   getPaidToggle,
   getSheetButton,
+  SAMPLE_PLAYERS,
   selectRowAction,
-} from '../support/ledger';
+  test,
+} from '../support';
 
 const DAN = { name: 'Dan Hughes', availability: 'in' } as const;
 

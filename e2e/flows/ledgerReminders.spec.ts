@@ -2,14 +2,16 @@ import {
   createScenario,
   DAY_MS,
   expect,
+  getLedgerRow,
+  getSheetButton,
   HOUR_MS,
   KICKOFF_TIME,
+  selectRowAction,
   type Server,
   START_TIME,
   test,
   updateDeviceState,
 } from '../support';
-import { getLedgerRow, getSheetButton, selectRowAction } from '../support/ledger';
 
 const DAN = { name: 'Dan Hughes', availability: 'in' } as const;
 

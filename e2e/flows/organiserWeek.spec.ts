@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { createScenario, expect, test, updateAttendees } from '../support';
-import { addRefundDue, createDebtScenario } from '../support/season';
+import {
+  addRefundDue,
+  createDebtScenario,
+  createScenario,
+  expect,
+  test,
+  updateAttendees,
+} from '../support';
 
 test('Home, the Fixtures tab and Who owes agree to the penny', async ({ server, openApp }) => {
   const scenario = await createScenario(server, {

@@ -1,5 +1,4 @@
-import { createScenario, expect, test, updateDeviceState } from '../support';
-import { signInWithEmail } from '../support/signIn';
+import { createScenario, expect, signInWithEmail, test, updateDeviceState } from '../support';
 
 test('a name saved offline reaches the server after reconnecting', async ({ openApp, server }) => {
   const account = await server.createAccount('Sian Smith');

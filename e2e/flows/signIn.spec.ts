@@ -1,13 +1,16 @@
-import { expect, START_TIME, test, updateDeviceState } from '../support';
 import {
   chooseName,
   enterCode,
+  expect,
   generateEmail,
   readLatestCode,
   requestCode,
   signInWithEmail,
+  START_TIME,
   submitEmail,
-} from '../support/signIn';
+  test,
+  updateDeviceState,
+} from '../support';
 
 /** A 320 × 568 phone with its keyboard open. */
 const KEYBOARD_VIEWPORT = { width: 320, height: 340 };

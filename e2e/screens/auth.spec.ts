@@ -1,11 +1,13 @@
-import { checkScreen, expect, test } from '../support';
 import {
+  checkScreen,
   chooseName,
   enterCode,
+  expect,
   getIncorrectCode,
   requestCode,
   submitEmail,
-} from '../support/signIn';
+  test,
+} from '../support';
 
 test('Sign in, empty and with an invalid email', async ({ openApp }) => {
   const page = await openApp(null);

@@ -1,13 +1,16 @@
 import {
+  addGuests,
   checkScreen,
   createFixture,
   createScenario,
   DAY_MS,
   expect,
+  getGuestUrl,
   KICKOFF_TIME,
+  openAddGuestSheet,
+  submitGuestClaim,
   test,
 } from '../support';
-import { addGuests, getGuestUrl, openAddGuestSheet, submitGuestClaim } from '../support/guests';
 
 test('the Guest QR in each fixture state', async ({ server, openApp }) => {
   const { organiser, fixture } = await createScenario(server);

@@ -1,27 +1,25 @@
 import {
+  addGuest,
   checkScreen,
   createFixture,
   createScenario,
   DAY_MS,
   expect,
+  expectTotal,
+  getLedgerRow,
+  getPaidToggle,
+  getSheetButton,
   HOUR_MS,
   KICKOFF_TIME,
   pressBackButton,
   SAMPLE_PLAYERS,
+  selectRowAction,
   type Server,
   START_TIME,
   test,
   updateAttendees,
   updateDeviceState,
 } from '../support';
-import {
-  addGuest,
-  expectTotal,
-  getLedgerRow,
-  getPaidToggle,
-  getSheetButton,
-  selectRowAction,
-} from '../support/ledger';
 
 /** Creates the sample ledger, in which Dan Hughes was reminded 3 hours ago. */
 async function createSampleLedger(server: Server) {

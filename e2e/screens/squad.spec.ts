@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  addPastFixture,
+  addRefundDue,
   checkScreen,
   createScenario,
   createSquad,
@@ -13,7 +15,6 @@ import {
   type Server,
   test,
 } from '../support';
-import { addPastFixture, addRefundDue } from '../support/season';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
 

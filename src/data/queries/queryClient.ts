@@ -24,7 +24,7 @@ export function createQueryClient(): QueryClient {
         retry: (retryCount, error) => error instanceof NetworkError && retryCount < MAX_RETRY_COUNT,
       },
       // Mutations are the writes that need a connection, so offline they fail instead of pausing.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
   return queryClient;

@@ -12,6 +12,7 @@ export * from './layout/CardSectionList';
 export * from './layout/Flex';
 export * from './layout/HeroCard';
 export * from './layout/ListRow';
+export * from './layout/MessageCard';
 export * from './layout/Screen';
 export * from './layout/ScreenFooter';
 export * from './layout/ScreenHero';

@@ -1,15 +1,10 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Balances } from '@domain/contracts';
-import { Avatar, CardSegment, Section } from '@ui/shared/components';
-import { useRefreshControl } from '@ui/shared/hooks/useRefreshControl';
-import { spacing } from '@ui/shared/theme';
+import { Avatar, CardSectionList, SectionTitle } from '@ui/shared/components';
 
-import { type BalanceItem, buildBalanceItems } from '../buildBalanceItems';
+import { type BalanceItem, groupBalances } from '../groupBalances';
 import { BalanceTotals } from './BalanceTotals';
 import { PlayerBalanceRow } from './PlayerBalanceRow';
 import { RefundRow } from './RefundRow';
@@ -22,50 +17,32 @@ type BalanceListProps = {
 
 export function BalanceList({ squadId, balances, onSelectPlayer }: BalanceListProps): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl();
+  const { debtors, refunds, settledPlayers } = groupBalances(balances.players);
 
-  function renderItem({ item }: ListRenderItemInfo<BalanceItem>): ReactElement {
-    if (item.type === 'heading') {
-      return (
-        <View style={styles.heading}>
-          <Section title={t(`balances.${item.key}`)} />
-        </View>
-      );
+  function renderItem({ balance, refundRow }: BalanceItem): ReactNode {
+    if (refundRow === undefined) {
+      return <PlayerBalanceRow balance={balance} onPress={() => onSelectPlayer(balance.id)} />;
     }
-    const { balance } = item;
     return (
-      <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-        {item.type === 'player' ? (
-          <PlayerBalanceRow balance={balance} onPress={() => onSelectPlayer(balance.id)} />
-        ) : (
-          <RefundRow
-            squadId={squadId}
-            balance={balance}
-            row={item.row}
-            title={balance.name}
-            leading={<Avatar id={balance.id} name={balance.name} />}
-          />
-        )}
-      </CardSegment>
+      <RefundRow
+        squadId={squadId}
+        balance={balance}
+        row={refundRow}
+        title={balance.name}
+        leading={<Avatar id={balance.id} name={balance.name} />}
+      />
     );
   }
 
   return (
-    <FlashList
-      data={buildBalanceItems(balances.players)}
+    <CardSectionList
+      sections={[
+        { items: debtors },
+        { header: <SectionTitle title={t('balances.toRefund')} />, items: refunds },
+        { header: <SectionTitle title={t('balances.paidUp')} />, items: settledPlayers },
+      ]}
       renderItem={renderItem}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
       ListHeaderComponent={<BalanceTotals balances={balances} />}
-      // The list must not follow a settled player down to the last section.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
-});

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Balances } from '@domain/contracts';
 import { AmountSummary, Card, Notice } from '@ui/shared/components';
-import { spacing } from '@ui/shared/theme';
 
 export function BalanceTotals({ balances }: { balances: Balances }): ReactNode {
   const { t } = useTranslation();
   const hasDebtors = balances.owedPence > 0;
   return (
-    <Card style={[styles.card, hasDebtors && styles.aboveDebtors]}>
+    <Card>
       <AmountSummary
         amounts={[
           { label: t('balances.collected'), amountPence: balances.collectedPence },
@@ -22,8 +20,3 @@ export function BalanceTotals({ balances }: { balances: Balances }): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.gutter },
-  aboveDebtors: { marginBottom: spacing.md },
-});

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { BalanceRow } from '@domain/contracts';
 import { getPaidPence } from '@domain/ledger';
 import { formatPence } from '@domain/money';
-import { useKickoffTitle } from '@ui/features/squad/hooks/useKickoffTitle';
 import { DateTile, ListRow, PaidToggle, Text } from '@ui/shared/components';
 import { formatDateTime } from '@ui/shared/format/dates';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
+import { useKickoffTitle } from '@ui/shared/hooks/useKickoffTitle';
 
 import { describeOwedRow } from '../describeBalance';
 

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import type { PlayerBalance } from '@domain/contracts';
 import { formatPence } from '@domain/money';
-import { useIsNarrowScreen } from '@ui/features/squad/hooks/useIsNarrowScreen';
 import { Avatar, Column, Row, Text } from '@ui/shared/components';
+import { useIsNarrowScreen } from '@ui/shared/hooks/useIsNarrowScreen';
 
 export function PlayerBalanceHeader({ balance }: { balance: PlayerBalance }): ReactNode {
   const { t } = useTranslation();

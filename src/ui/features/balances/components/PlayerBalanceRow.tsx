@@ -5,9 +5,9 @@ import { useUnsyncedActions } from '@data/actions/hooks';
 import { countClaims } from '@domain/balances';
 import type { PlayerBalance } from '@domain/contracts';
 import { formatPence } from '@domain/money';
-import { useIsNarrowScreen } from '@ui/features/squad/hooks/useIsNarrowScreen';
 import { Avatar, Column, Icon, ListRow, Text } from '@ui/shared/components';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
+import { useIsNarrowScreen } from '@ui/shared/hooks/useIsNarrowScreen';
 
 import { describeBalance } from '../describeBalance';
 

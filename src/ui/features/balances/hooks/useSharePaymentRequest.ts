@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { usePaymentDetails } from '@data/queries/paymentDetails';
 import type { Squad } from '@domain/contracts';
-import { usePlatform } from '@platform/context';
 import { useShowToast } from '@ui/shared/components';
+import { useShareText } from '@ui/shared/hooks/useShareText';
 
 import { describePaymentRequest, type PaymentRequest } from '../describePaymentRequest';
 
@@ -12,7 +12,7 @@ export function useSharePaymentRequest(
   squad: Pick<Squad, 'id' | 'name'>,
 ): (request: PaymentRequest) => void {
   const { t } = useTranslation();
-  const { share } = usePlatform();
+  const shareText = useShareText();
   const showToast = useShowToast();
   const details = usePaymentDetails(squad.id).data;
 
@@ -22,7 +22,7 @@ export function useSharePaymentRequest(
     } else if (details === null) {
       showToast({ message: t('errors.codes.payment_details_required'), isError: true });
     } else {
-      share.shareText(describePaymentRequest(squad.name, details, request));
+      shareText(describePaymentRequest(squad.name, details, request));
     }
   };
 }

@@ -1,18 +1,14 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Column, Row } from '@ui/shared/components';
+import { useScaledWidth } from '@ui/shared/hooks/useScaledWidth';
 
 /** The narrowest screen on which two fields fit side by side at the default text size. */
 const MIN_TWO_COLUMN_WIDTH = 320;
 
 /** Two fields side by side, or stacked when the text size leaves too little room. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const { width } = useSafeAreaFrame();
-
-  if (width / fontScale < MIN_TWO_COLUMN_WIDTH) {
+  if (useScaledWidth() < MIN_TWO_COLUMN_WIDTH) {
     return <Column gap="md">{children}</Column>;
   }
   return (

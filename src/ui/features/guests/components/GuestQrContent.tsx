@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import type { Fixture } from '@domain/contracts';
 import { formatPence } from '@domain/money';
-import { usePlatform } from '@platform/context';
 import { describeFee } from '@ui/features/fixture/describeFixture';
 import { Button, Column, QrCode, Row, Text } from '@ui/shared/components';
 import { formatDateTime, formatRelativeDateTime } from '@ui/shared/format/dates';
 import { useCopyText } from '@ui/shared/hooks/useCopyText';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
+import { useShareText } from '@ui/shared/hooks/useShareText';
 
 import { useQrCodeSize } from '../hooks/useQrCodeSize';
 
@@ -17,7 +17,7 @@ type GuestQrContentProps = { fixture: Fixture; guestUrl: string };
 
 export function GuestQrContent({ fixture, guestUrl }: GuestQrContentProps): ReactNode {
   const { t } = useTranslation();
-  const { share } = usePlatform();
+  const shareText = useShareText();
   const now = useCurrentTime();
   const copyText = useCopyText();
   const codeSize = useQrCodeSize();
@@ -27,9 +27,7 @@ export function GuestQrContent({ fixture, guestUrl }: GuestQrContentProps): Reac
   function shareGuestUrl(): void {
     const kickoff = formatDateTime(kickoffAt);
     const fee = describeFee(fixture);
-    share.shareText(
-      t('guests.qr.sharedText', { squadName, kickoff, venueName, fee, url: guestUrl }),
-    );
+    shareText(t('guests.qr.sharedText', { squadName, kickoff, venueName, fee, url: guestUrl }));
   }
 
   return (

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button, EmptyState, Row, ScreenFooter } from '@ui/shared/components';
-
-/** On a narrower screen, the footer's buttons share one line only without the icon. */
-const MIN_SCREEN_WIDTH_FOR_ICON = 360;
+import { useIsNarrowScreen } from '@ui/shared/hooks/useIsNarrowScreen';
 
 export function AddSquadFooter(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasIcon = useSafeAreaFrame().width >= MIN_SCREEN_WIDTH_FOR_ICON;
+  const hasIcon = !useIsNarrowScreen();
   return (
     <ScreenFooter>
       <Row canWrap>

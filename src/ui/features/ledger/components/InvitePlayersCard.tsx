@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSquad } from '@data/queries/squads';
 import { InviteSheet } from '@ui/features/members/components/InviteSheet';
-import { Button } from '@ui/shared/components';
-
-import { MessageCard } from './MessageCard';
+import { Button, MessageCard } from '@ui/shared/components';
 
 export function InvitePlayersCard({ squadId }: { squadId: string }): ReactNode {
   const { t } = useTranslation();

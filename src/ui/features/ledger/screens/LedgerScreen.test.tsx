@@ -17,7 +17,6 @@ async function renderLedger(attendees: LedgerAttendee[]) {
   const app = await renderApp({
     deviceState: { launchUrl: 'stumpup://f/fixture-1' },
     routes: {
-      'DELETE /me/push-token': () => new Response(null, { status: 204 }),
       'GET /fixtures/fixture-1': () => buildFixture(),
       'GET /fixtures/fixture-1/ledger': () => buildLedger({ attendees }),
     },

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import type { Invite } from '@domain/contracts';
 import { formatInGroupsOfFour } from '@domain/grouping';
-import { usePlatform } from '@platform/context';
 import { Button, Column, Icon, QrCode, Skeleton, Text, Touchable } from '@ui/shared/components';
 import { useCopyText } from '@ui/shared/hooks/useCopyText';
+import { useShareText } from '@ui/shared/hooks/useShareText';
 import { colors, heights, radii, spacing } from '@ui/shared/theme';
 
 const QR_CODE_SIZE = 208;
@@ -15,7 +15,7 @@ type InviteDetailsProps = { invite: Invite; squadName: string; onRegenerate: () 
 
 export function InviteDetails({ invite, squadName, onRegenerate }: InviteDetailsProps): ReactNode {
   const { t } = useTranslation();
-  const { share } = usePlatform();
+  const shareText = useShareText();
   const copyText = useCopyText();
   const code = formatInGroupsOfFour(invite.code);
   const sharedText = t('members.invite.shareText', { squadName, url: invite.url, code });
@@ -36,7 +36,7 @@ export function InviteDetails({ invite, squadName, onRegenerate }: InviteDetails
       <Button
         label={t('members.invite.share')}
         icon="share-variant-outline"
-        onPress={() => share.shareText(sharedText)}
+        onPress={() => shareText(sharedText)}
       />
       <Button
         label={t('members.regenerate.action')}

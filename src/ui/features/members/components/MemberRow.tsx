@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useCurrentUser } from '@data/queries/currentUser';
 import type { Member, PlayerBalance } from '@domain/contracts';
 import { BalanceBadge } from '@ui/features/balances/components/BalanceBadge';
 import { describeBalanceStatus } from '@ui/features/balances/describeBalance';
 import { Avatar, ListRow } from '@ui/shared/components';
-
-/** Below this screen width, a badge and a chevron together leave too little width for the name. */
-const MIN_WIDTH_FOR_CHEVRON = 360;
+import { useIsNarrowScreen } from '@ui/shared/hooks/useIsNarrowScreen';
 
 type MemberRowProps = { member: Member; balance?: PlayerBalance; onPress?: () => void };
 
@@ -19,7 +16,7 @@ export function MemberRow({
   onPress,
 }: MemberRowProps): ReactNode {
   const { t } = useTranslation();
-  const screenWidth = useSafeAreaFrame().width;
+  const isNarrowScreen = useIsNarrowScreen();
   const isCurrentUser = useCurrentUser().id === userId;
   return (
     <ListRow
@@ -28,7 +25,7 @@ export function MemberRow({
       leading={<Avatar id={userId} name={name} />}
       trailing={balance && <BalanceBadge balance={balance} />}
       accessibilityDetail={balance && describeBalanceStatus(balance).label}
-      hasChevron={onPress !== undefined && screenWidth >= MIN_WIDTH_FOR_CHEVRON}
+      hasChevron={onPress !== undefined && !isNarrowScreen}
       onPress={onPress}
     />
   );

@@ -7,21 +7,13 @@ import { ActivityIndicator, View } from 'react-native';
 import { useMarkNotificationsRead } from '@data/queries/notifications';
 import type { PaginatedQueryState } from '@data/queries/types';
 import type { Notification } from '@domain/contracts';
-import { CardSectionList, Text } from '@ui/shared/components';
+import { CardSectionList, SectionTitle } from '@ui/shared/components';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import { colors } from '@ui/shared/theme';
 
 import { NotificationRow } from './NotificationRow';
 
 type NotificationListProps = { query: PaginatedQueryState<Notification[]> };
-
-function SectionTitle({ title }: { title: string }): ReactNode {
-  return (
-    <Text variant="heading" role="heading">
-      {title}
-    </Text>
-  );
-}
 
 export function NotificationList({ query }: NotificationListProps): ReactNode {
   const { t } = useTranslation();

@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Fixture } from '@domain/contracts';
 import type { ReplyRestriction } from '@domain/playerStatus';
-import { MessageCard } from '@ui/features/ledger/components/MessageCard';
-import { Column, Divider } from '@ui/shared/components';
+import { Column, Divider, MessageCard } from '@ui/shared/components';
 import { spacing } from '@ui/shared/theme';
 
 import { describeReplyRestriction } from '../describeReplyRestriction';

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import type { FixtureSummary } from '@domain/contracts';
 import { Badge, DateTile, ListRow } from '@ui/shared/components';
 import { formatDayAndMonth } from '@ui/shared/format/dates';
+import { useKickoffTitle } from '@ui/shared/hooks/useKickoffTitle';
 
 import { describeClosedFixture, describeClosedStatus } from '../describeFixtureRow';
-import { useKickoffTitle } from '../hooks/useKickoffTitle';
 
 /** A fixture that has ended or been cancelled. */
 export function ClosedFixtureRow({ fixture }: { fixture: FixtureSummary }): ReactNode {

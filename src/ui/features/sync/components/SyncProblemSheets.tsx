@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useActionQueue } from '@data/actions/hooks';
 import type { Action } from '@data/actions/types';
@@ -12,6 +12,7 @@ import {
   IconTile,
   ListRow,
   Sheet,
+  useShowToast,
 } from '@ui/shared/components';
 import { describeError } from '@ui/shared/format/errors';
 
@@ -35,6 +36,14 @@ export function SyncProblemSheets(): ReactNode {
   const droppedActions = useStoreState(actionQueue.droppedActions);
   const blockingAction = useStoreState(actionQueue.blockingAction);
   const droppedTitle = t('sync.droppedTitle', { count: droppedActions.length });
+  const showToast = useShowToast();
+
+  // The current toast may confirm an action that has since been dropped.
+  useEffect(() => {
+    if (droppedActions.length > 0) {
+      showToast(null);
+    }
+  }, [droppedActions, showToast]);
 
   function clearDroppedActions(): void {
     actionQueue.droppedActions.setState([]);

@@ -8,7 +8,7 @@ import { spacing } from '@ui/shared/theme';
 
 import { CardSegment } from './Card';
 
-export type CardSection<Item> = { header: ReactNode; items: Item[] };
+export type CardSection<Item> = { header?: ReactNode; items: Item[] };
 
 type SectionRow<Item> = { item: Item; index: number; section: CardSection<Item> };
 
@@ -18,7 +18,7 @@ type CardSectionListProps<Item> = Pick<
 > & { sections: CardSection<Item>[]; renderItem: (item: Item) => ReactNode };
 
 /** A screen's virtualised list of cards, each under a header. An empty section is omitted. */
-export function CardSectionList<Item extends { id: number }>({
+export function CardSectionList<Item extends { id: number | string }>({
   sections,
   renderItem,
   ...listProps
@@ -32,7 +32,11 @@ export function CardSectionList<Item extends { id: number }>({
   function renderRow({ item, index, section }: SectionRow<Item>): ReactElement {
     return (
       <>
-        {index === 0 && <View style={styles.sectionHeader}>{section.header}</View>}
+        {index === 0 && (
+          <View style={section.header ? styles.sectionHeader : styles.sectionGap}>
+            {section.header}
+          </View>
+        )}
         <CardSegment isFirst={index === 0} isLast={index === section.items.length - 1}>
           {renderItem(item)}
         </CardSegment>
@@ -59,5 +63,6 @@ export function CardSectionList<Item extends { id: number }>({
 const styles = StyleSheet.create({
   listHeader: { paddingHorizontal: spacing.gutter },
   listFooter: { padding: spacing.gutter },
+  sectionGap: { height: spacing.md },
   sectionHeader: { padding: spacing.gutter, paddingBottom: spacing.sm },
 });

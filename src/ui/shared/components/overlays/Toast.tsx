@@ -13,7 +13,7 @@ import { Touchable } from '../primitives/Touchable';
 import { IsSheetOpenContext } from './SheetHost';
 
 /** Clears the tallest `ScreenFooter` and the tab bar. */
-const BOTTOM_OFFSET = 112;
+const BOTTOM_OFFSET = 128;
 
 export type ToastContent = { message: string; isError?: boolean; onUndo?: () => void };
 

@@ -7,9 +7,12 @@ import { Toast, type ToastContent } from './Toast';
 
 const TOAST_DURATION_MS = 6000;
 
-const ShowToastContext = createContext<((toast: ToastContent) => void) | null>(null);
+/** Replaces the current toast. Null hides it. */
+type ShowToast = (toast: ToastContent | null) => void;
 
-export function useShowToast(): (toast: ToastContent) => void {
+const ShowToastContext = createContext<ShowToast | null>(null);
+
+export function useShowToast(): ShowToast {
   return useRequiredContext(ShowToastContext);
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { formatPence } from '@domain/money';
+import { useScaledWidth } from '@ui/shared/hooks/useScaledWidth';
 
 import { Column, Row } from '../layout/Flex';
 import { Text } from '../primitives/Text';
@@ -13,7 +13,7 @@ type AmountSummaryProps = { amounts: { label: string; amountPence: number }[] };
 
 /** Labelled amounts side by side, the first in the accent colour. */
 export function AmountSummary({ amounts }: AmountSummaryProps): ReactNode {
-  const screenWidth = useSafeAreaFrame().width;
+  const screenWidth = useScaledWidth();
   const characterCount = amounts.map(({ amountPence }) => formatPence(amountPence)).join('').length;
   const variant = characterCount * SCREEN_WIDTH_PER_CHARACTER > screenWidth ? 'heading' : 'title';
 

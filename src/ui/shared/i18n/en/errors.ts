@@ -3,6 +3,7 @@ import type { ErrorCode } from '@domain/contracts';
 export const errors = {
   network: 'This needs a connection. Check your signal and try again.',
   noApp: 'No app on this phone can open that link.',
+  share: "Sharing didn't work. Try again.",
   unexpected: 'Something went wrong at our end. Try again in a moment.',
   codes: {
     bad_request: "That didn't go through. Try again.",

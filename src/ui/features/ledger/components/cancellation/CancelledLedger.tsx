@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { omitOwnAttendee } from '@domain/ledgerFilters';
 import { groupByRefundStatus, type RefundGroup } from '@domain/refunds';
+import { MessageCard } from '@ui/shared/components';
 
 import { describeRefundGroup } from '../../describeAttendee';
 import type { LedgerContentProps } from '../../types';
 import { LedgerList } from '../LedgerList';
-import { MessageCard } from '../MessageCard';
 import { RefundRow } from './RefundRow';
 import { REFUND_STATUS_ICONS } from './refundStatusIcons';
 

@@ -11,6 +11,7 @@ import {
   IconTile,
   ListRow,
   ListSkeleton,
+  MessageCard,
   QueryFallback,
   Text,
 } from '@ui/shared/components';
@@ -20,7 +21,6 @@ import type { Tone } from '@ui/shared/theme';
 
 import { describePaymentEvent, joinDetails } from '../../describeAttendee';
 import type { AttendeeProps } from '../../types';
-import { MessageCard } from '../MessageCard';
 
 const PAYMENT_ICONS: Record<PaymentState, { icon: IconName; tone: Tone }> = {
   unpaid: { icon: 'undo-variant', tone: 'neutral' },

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlatform } from '@platform/context';
 import { AddGuestSheet } from '@ui/features/guests/components/AddGuestSheet';
 import { Button, Row } from '@ui/shared/components';
+import { useScaledWidth } from '@ui/shared/hooks/useScaledWidth';
+import { useShareText } from '@ui/shared/hooks/useShareText';
 
 import { describeLineUp } from '../../describeLineUp';
-import { useScaledWidth } from '../../hooks/useScaledWidth';
 import type { AttendeeListProps } from '../../types';
 
 const MIN_WIDTH_FOR_ICONS = 385;
@@ -28,7 +28,7 @@ function ToolbarButton({ icon, ...props }: ComponentProps<typeof Button>): React
 export function LedgerToolbar({ fixture, attendees }: AttendeeListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { share } = usePlatform();
+  const shareText = useShareText();
   const [isGuestSheetOpen, setIsGuestSheetOpen] = useState(false);
 
   return (
@@ -49,7 +49,7 @@ export function LedgerToolbar({ fixture, attendees }: AttendeeListProps): ReactN
       <ToolbarButton
         label={t('ledger.toolbar.share')}
         icon="share-variant-outline"
-        onPress={() => share.shareText(describeLineUp(fixture, attendees))}
+        onPress={() => shareText(describeLineUp(fixture, attendees))}
       />
       <AddGuestSheet
         fixture={fixture}

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { Card, Column, type IconName, IconTile, Row, Text } from '@ui/shared/components';
 import type { Tone } from '@ui/shared/theme';
+
+import type { IconName } from '../primitives/Icon';
+import { IconTile } from '../primitives/IconTile';
+import { Text } from '../primitives/Text';
+import { Card } from './Card';
+import { Column, Row } from './Flex';
 
 type MessageCardProps = {
   icon: IconName;
