@@ -118,3 +118,13 @@ test('Mark refunded settles a cancelled fixture', async ({ server, openApp }) =>
 
   await expect(page.getByRole('heading', { name: 'No refunds due' })).toBeVisible();
 });
+
+test('the menu puts a removed player back', async ({ server, openApp }) => {
+  const { organiser, fixture, attendees } = await createScenario(server);
+  await organiser.sendRequest('DELETE', `/attendees/${attendees[0].id}`);
+  const page = await openApp(organiser, `/f/${fixture.id}`);
+
+  await selectMenuItem(page, 'Put back, Dan Hughes');
+
+  await expect(getLedgerRow(page, 'Dan Hughes')).toHaveAccessibleName('Dan Hughes, No reply');
+});

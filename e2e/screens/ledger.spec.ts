@@ -93,13 +93,14 @@ test('sheets of a paid row', async ({ server, openApp }) => {
 });
 
 test('menu, cancellation and the cancelled ledger', async ({ server, openApp }) => {
-  const { organiser, fixture } = await createScenario(server, {
-    players: SAMPLE_PLAYERS.slice(0, 3),
+  const { organiser, fixture, attendees } = await createScenario(server, {
+    players: [{ name: 'Owen Price' }, ...SAMPLE_PLAYERS.slice(0, 3)],
   });
   await addGuest(organiser, fixture, 'Tom Ellis');
+  await organiser.sendRequest('DELETE', `/attendees/${attendees[0].id}`);
   const page = await openApp(organiser, `/f/${fixture.id}`);
   await page.getByRole('button', { name: 'Fixture options' }).click();
-  await expect(getSheetButton(page, 'Edit fixture')).toBeInViewport();
+  await expect(getSheetButton(page, 'Put back')).toBeInViewport();
   await checkScreen(page, 'ledger-menu');
 
   await getSheetButton(page, 'Cancel fixture').click();

@@ -35,6 +35,7 @@ ORGANISER_ROUTES = [
     Route("POST", "/squads/{squad_id}/fixtures"),
     Route("PATCH", "/fixtures/{fixture_id}"),
     Route("POST", "/fixtures/{fixture_id}/cancel"),
+    Route("GET", "/fixtures/{fixture_id}/removed-players"),
     Route("GET", "/fixtures/{fixture_id}/ledger"),
     Route("POST", "/fixtures/{fixture_id}/guests"),
     Route("POST", "/fixtures/{fixture_id}/remind"),

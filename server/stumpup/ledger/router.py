@@ -12,6 +12,7 @@ from stumpup.ledger import (
     guests,
     history,
     payments,
+    removed_players,
 )
 from stumpup.ledger.dependencies import LockedAttendeeDep, OrganiserAttendeeDep
 from stumpup.ledger.schemas import (
@@ -22,6 +23,7 @@ from stumpup.ledger.schemas import (
     LedgerResponse,
     PaymentEventResponse,
     PaymentRequest,
+    RemovedPlayerResponse,
 )
 from stumpup.squads.dependencies import OrganiserSquadDep
 
@@ -37,6 +39,13 @@ async def get_ledger(
 ) -> LedgerResponse:
     public_base_url = context.settings.public_base_url
     return await fixture_ledger.get_ledger(db_session, access.fixture, public_base_url, now)
+
+
+@router.get("/fixtures/{fixture_id}/removed-players")
+async def list_removed_players(
+    access: OrganiserFixtureDep, db_session: DbSessionDep
+) -> list[RemovedPlayerResponse]:
+    return await removed_players.list_removed_players(db_session, access.fixture.id)
 
 
 @router.put("/fixtures/{fixture_id}/availability")

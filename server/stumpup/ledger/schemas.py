@@ -60,6 +60,14 @@ class LedgerResponse(ApiSchema):
     attendees: list[LedgerAttendeeResponse]
 
 
+class RemovedPlayerResponse(ApiSchema):
+    """`id` is the attendee id."""
+
+    id: UUID
+    user_id: UUID
+    name: str
+
+
 class PaymentEventResponse(ApiSchema):
     id: int
     actor_name: str

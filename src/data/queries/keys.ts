@@ -19,6 +19,7 @@ export const queryKeys = {
   ledger: (fixtureId: string) => ['fixture', fixtureId, 'ledger'] as const,
   paymentInstructions: (fixtureId: string) => ['fixture', fixtureId, 'paymentDetails'] as const,
   reminderLog: (fixtureId: string) => ['fixture', fixtureId, 'reminders'] as const,
+  removedPlayers: (fixtureId: string) => ['fixture', fixtureId, 'removedPlayers'] as const,
   paymentHistory: (fixtureId: string, attendeeId: string) =>
     ['fixture', fixtureId, 'history', attendeeId] as const,
 };

@@ -5,7 +5,7 @@ import { usePendingActions } from '@data/actions/hooks';
 import { applyActionsToLedger } from '@data/actions/optimistic/ledger';
 import { type ApiClient, unwrapResponse } from '@data/api/client';
 import { useApiClient } from '@data/session/context';
-import type { Fixture, Ledger, PaymentEvent } from '@domain/contracts';
+import type { Fixture, Ledger, PaymentEvent, RemovedPlayer } from '@domain/contracts';
 
 import { queryKeys } from './keys';
 import type { QueryState } from './types';
@@ -37,5 +37,14 @@ export function usePaymentHistory(
   return useQuery({
     queryKey: queryKeys.paymentHistory(fixtureId, attendeeId),
     queryFn: () => unwrapResponse(api.GET('/attendees/{attendee_id}/history', { params })),
+  });
+}
+
+export function useRemovedPlayers(fixtureId: string): QueryState<RemovedPlayer[]> {
+  const api = useApiClient();
+  const params = { path: { fixture_id: fixtureId } };
+  return useQuery({
+    queryKey: queryKeys.removedPlayers(fixtureId),
+    queryFn: () => unwrapResponse(api.GET('/fixtures/{fixture_id}/removed-players', { params })),
   });
 }

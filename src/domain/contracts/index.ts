@@ -35,6 +35,7 @@ export type RemindAttendeeResult = Schemas['RemindAttendeeResponse'];
 export type Reminder = Schemas['ReminderResponse'];
 export type ReminderLog = Schemas['ReminderLogResponse'];
 export type RemindFixtureResult = Schemas['RemindFixtureResponse'];
+export type RemovedPlayer = Schemas['RemovedPlayerResponse'];
 export type Squad = Schemas['SquadResponse'];
 export type SquadChanges = Schemas['SquadUpdateRequest'];
 export type User = Schemas['UserResponse'];

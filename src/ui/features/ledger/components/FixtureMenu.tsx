@@ -8,6 +8,7 @@ import { formatDateTime } from '@ui/shared/format/dates';
 
 import type { FixtureSheetProps } from '../types';
 import { CancelFixtureSheet } from './cancellation/CancelFixtureSheet';
+import { RemovedPlayers } from './RemovedPlayers';
 
 export function FixtureMenu({ fixture, attendees, isOpen, onClose }: FixtureSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function FixtureMenu({ fixture, attendees, isOpen, onClose }: FixtureShee
     <>
       <Sheet isOpen={isOpen} label={t('ledger.menu.title')} onClose={onClose}>
         <CentredHeading title={formatDateTime(fixture.kickoffAt)} message={fixture.venueName} />
+        {!isCancelled && <RemovedPlayers fixture={fixture} onRestore={onClose} />}
         <CardList>
           {!isCancelled && (
             <ActionRow

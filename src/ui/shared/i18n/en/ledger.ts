@@ -128,6 +128,11 @@ export const ledger = {
     placesLeft_other: '{{count}} places left',
     link: 'In or out? {{url}}',
   },
+  removedPlayers: {
+    status: 'Removed from this fixture',
+    restore: 'Put back',
+    restored: '{{name}} is back on this fixture',
+  },
   menu: {
     title: 'Fixture options',
     edit: 'Edit fixture',
