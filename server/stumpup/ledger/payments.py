@@ -22,6 +22,7 @@ from stumpup.notifications.announcements import (
     notify_payment_confirmed,
     notify_payment_not_received,
 )
+from stumpup.notifications.inbox import delete_payment_confirmation
 
 
 async def claim_payment(
@@ -63,6 +64,8 @@ async def set_payment(
     )
     if request.payment is PaymentState.PAID and previous_payment is not PaymentState.PAID:
         await notify_payment_confirmed(db_session, squad, fixture, attendee, now)
+    elif request.payment is not PaymentState.PAID and previous_payment is PaymentState.PAID:
+        await delete_payment_confirmation(db_session, attendee)
     elif request.payment is PaymentState.UNPAID and previous_payment is PaymentState.CLAIMED:
         await notify_payment_not_received(db_session, squad, fixture, attendee, now)
     await publish_squad_change(db_session, squad.id, fixture.id)

@@ -1,15 +1,17 @@
-"""Lists a user's notifications and marks them as read."""
+"""Lists a user's notifications, marks them as read and deletes outdated ones."""
 
 from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, func, select, update
+from sqlmodel import and_, col, delete, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stumpup.events.publishing import publish_inbox_change
+from stumpup.ledger.models import Attendee
 from stumpup.notifications.models import Notification, NotificationKind
 from stumpup.notifications.schemas import NotificationPageResponse, NotificationResponse
+from stumpup.squads.models import Membership
 
 PAGE_SIZE = 30
 
@@ -60,3 +62,18 @@ async def mark_notifications_read(
         update(Notification).where(col(Notification.id).in_(unread_ids)).values(is_read=True)
     )
     await publish_inbox_change(db_session, [user_id])
+
+
+async def delete_payment_confirmation(db_session: AsyncSession, attendee: Attendee) -> None:
+    """Delete the confirmation for `attendee`, which also cancels its push if that is unsent."""
+    result = await db_session.exec(
+        delete(Notification)
+        .where(
+            col(Notification.kind) == NotificationKind.PAYMENT_CONFIRMED,
+            col(Notification.fixture_id) == attendee.fixture_id,
+            col(Notification.user_id) == Membership.user_id,
+            col(Membership.id) == attendee.membership_id,
+        )
+        .returning(col(Notification.user_id))
+    )
+    await publish_inbox_change(db_session, set(result.scalars()))
