@@ -19,11 +19,15 @@ async def get_app_context(connection: HTTPConnection) -> AppContext:
 AppContextDep = Annotated[AppContext, Depends(get_app_context)]
 
 
-async def get_current_time(context: AppContextDep) -> datetime:
+# These two call `get_app_context` directly: FastAPI solves a sub-dependency again at each of its
+# parent's uses, even when the result is cached.
+async def get_current_time(connection: HTTPConnection) -> datetime:
+    context = await get_app_context(connection)
     return context.clock.get_time()
 
 
-async def open_db_session(context: AppContextDep) -> AsyncIterator[AsyncSession]:
+async def open_db_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    context = await get_app_context(connection)
     async with context.session_factory() as db_session:
         yield db_session
         await db_session.commit()

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from fastapi_users import BaseUserManager
 from fastapi_users.authentication import Strategy
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,6 +19,15 @@ from stumpup.users.models import User
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 # `last_used_at` is rewritten at most this often, so that a read request stays read-only.
 LAST_USED_RESOLUTION = timedelta(hours=1)
+
+SESSION_USER_STATEMENT = (
+    select(User, AuthSession.last_used_at)
+    .join(AuthSession)
+    .where(
+        col(AuthSession.token_hash) == bindparam("token_hash"),
+        col(AuthSession.last_used_at) > bindparam("used_after"),
+    )
+)
 
 
 def hash_session_token(token: str) -> str:
@@ -39,19 +48,18 @@ class SessionStrategy(Strategy[User, UUID]):
     ) -> User | None:
         if token is None:
             return None
-        matches_token = match_session_token(token)
-        result = await self.db_session.exec(
-            select(User, AuthSession.last_used_at)
-            .join(AuthSession)
-            .where(matches_token, AuthSession.last_used_at > self.now - SESSION_IDLE_TIMEOUT)
-        )
+        params = {
+            "token_hash": hash_session_token(token),
+            "used_after": self.now - SESSION_IDLE_TIMEOUT,
+        }
+        result = await self.db_session.exec(SESSION_USER_STATEMENT, params=params)
         row = result.first()
         if row is None:
             return None
         user, last_used_at = row
         if self.now - last_used_at >= LAST_USED_RESOLUTION:
             await self.db_session.exec(
-                update(AuthSession).where(matches_token).values(last_used_at=self.now)
+                update(AuthSession).where(match_session_token(token)).values(last_used_at=self.now)
             )
             await self.db_session.commit()
         return user

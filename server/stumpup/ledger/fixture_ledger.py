@@ -2,6 +2,7 @@
 
 from datetime import datetime
 
+from pydantic import TypeAdapter
 from sqlalchemy import bindparam, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -45,6 +46,7 @@ LEDGER_STATEMENT = (
     .where(col(Attendee.fixture_id) == bindparam("fixture_id"), IS_LISTED)
     .order_by(*LEDGER_ORDER)
 )
+ATTENDEE_LIST_ADAPTER = TypeAdapter(list[LedgerAttendeeResponse])
 
 
 async def get_ledger(
@@ -52,7 +54,12 @@ async def get_ledger(
 ) -> LedgerResponse:
     connection = await db_session.connection()
     result = await connection.execute(LEDGER_STATEMENT, {"fixture_id": fixture.id, "now": now})
-    rows = result.mappings().all()
+    # Pydantic reads a dict several times faster than SQLAlchemy's RowMapping.
+    column_names = tuple(result.keys())
+    rows = [dict(zip(column_names, values, strict=True)) for values in result.all()]
+    for row in rows:
+        row["reference"] = build_optional_reference(row["reference_hint"], row["reference_suffix"])
+        row["reminder_available_at"] = _get_active_guard_expiry(row["last_reminded_at"], now)
     collected_pence = sum(row["paid_pence"] for row in rows)
     expected_pence = sum(row["charge_pence"] for row in rows)
     return LedgerResponse(
@@ -63,14 +70,7 @@ async def get_ledger(
         ),
         guest_url=build_guest_url(public_base_url, fixture.guest_token),
         next_reminder_at=fixture.next_reminder_at,
-        attendees=[
-            LedgerAttendeeResponse(
-                **row,
-                reference=build_optional_reference(row["reference_hint"], row["reference_suffix"]),
-                reminder_available_at=_get_active_guard_expiry(row["last_reminded_at"], now),
-            )
-            for row in rows
-        ],
+        attendees=ATTENDEE_LIST_ADAPTER.validate_python(rows),
     )
 
 

@@ -4,7 +4,7 @@ from collections.abc import Collection, Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -22,21 +22,25 @@ from stumpup.notifications.models import NotificationKind
 from stumpup.notifications.outbox import NewNotification, enqueue_notifications
 from stumpup.squads.models import Membership, Squad
 
+PLAYERS_STATEMENT = (
+    select(Membership.user_id)
+    .join(Attendee)
+    .where(
+        col(Attendee.removed_at).is_(None),
+        col(Membership.removed_at).is_(None),
+        col(Membership.user_id) != bindparam("organiser_id"),
+    )
+)
+ATTENDEE_PLAYER_STATEMENT = PLAYERS_STATEMENT.where(col(Attendee.id) == bindparam("attendee_id"))
+
 
 async def _list_player_ids(
     db_session: AsyncSession, squad: Squad, fixture: Fixture, *conditions: ColumnElement[bool]
 ) -> Sequence[UUID]:
     """Return the user ids of the active members on `fixture`, other than the organiser."""
     result = await db_session.exec(
-        select(Membership.user_id)
-        .join(Attendee)
-        .where(
-            Attendee.fixture_id == fixture.id,
-            col(Attendee.removed_at).is_(None),
-            col(Membership.removed_at).is_(None),
-            Membership.user_id != squad.organiser_id,
-            *conditions,
-        )
+        PLAYERS_STATEMENT.where(Attendee.fixture_id == fixture.id, *conditions),
+        params={"organiser_id": squad.organiser_id},
     )
     return result.all()
 
@@ -55,14 +59,22 @@ async def _notify_users(
 
 
 async def _notify_players(
+    db_session: AsyncSession, squad: Squad, fixture: Fixture, message: Message, now: datetime
+) -> None:
+    user_ids = await _list_player_ids(db_session, squad, fixture)
+    await _notify_users(db_session, user_ids, fixture, message, now)
+
+
+async def _notify_attendee(
     db_session: AsyncSession,
     squad: Squad,
     fixture: Fixture,
+    attendee: Attendee,
     message: Message,
     now: datetime,
-    *conditions: ColumnElement[bool],
 ) -> None:
-    user_ids = await _list_player_ids(db_session, squad, fixture, *conditions)
+    params = {"attendee_id": attendee.id, "organiser_id": squad.organiser_id}
+    user_ids = await db_session.exec(ATTENDEE_PLAYER_STATEMENT, params=params)
     await _notify_users(db_session, user_ids, fixture, message, now)
 
 
@@ -133,7 +145,7 @@ async def notify_payment_confirmed(
 ) -> None:
     body = format_payment_body(squad.name, fixture, attendee)
     message = Message(NotificationKind.PAYMENT_CONFIRMED, "Payment confirmed", body)
-    await _notify_players(db_session, squad, fixture, message, now, col(Attendee.id) == attendee.id)
+    await _notify_attendee(db_session, squad, fixture, attendee, message, now)
 
 
 async def notify_payment_not_received(
@@ -141,7 +153,7 @@ async def notify_payment_not_received(
 ) -> None:
     body = format_payment_body(squad.name, fixture, attendee)
     message = Message(NotificationKind.PAYMENT_NOT_RECEIVED, "Payment not received", body)
-    await _notify_players(db_session, squad, fixture, message, now, col(Attendee.id) == attendee.id)
+    await _notify_attendee(db_session, squad, fixture, attendee, message, now)
 
 
 async def notify_payment_details_changed(

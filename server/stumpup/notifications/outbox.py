@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from stumpup.bulk_statements import build_bulk_insert
+from stumpup.bulk_statements import insert_rows
 from stumpup.events.publishing import publish_inbox_change
 from stumpup.notifications.messages import Message
 from stumpup.notifications.models import Notification
@@ -42,7 +42,5 @@ async def enqueue_notifications(
         }
         for user_id, squad_id, fixture_id, message, reminder_id, named_user_id in notifications
     ]
-    await db_session.exec(
-        build_bulk_insert(Notification, rows, created_at=now, next_attempt_at=now)
-    )
+    await insert_rows(db_session, Notification, rows, {"created_at": now, "next_attempt_at": now})
     await publish_inbox_change(db_session, {notification.user_id for notification in notifications})

@@ -8,7 +8,7 @@ from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stumpup.auth.models import AuthSession
-from stumpup.bulk_statements import build_bulk_update
+from stumpup.bulk_statements import update_rows
 from stumpup.events.publishing import publish_inbox_change
 from stumpup.notifications.models import FailureReason, Notification
 from stumpup.notifications.push.sender import PushResult
@@ -33,7 +33,7 @@ async def record_attempts(
         rows.append({"id": attempt.delivery.notification.id, "next_attempt_at": retry_at})
         if retry_at is None:
             final_attempts.append(attempt)
-    await db_session.exec(build_bulk_update(Notification, rows))
+    await update_rows(db_session, Notification, rows)
     await _finish_reminders(db_session, final_attempts, now)
     _log_failures(final_attempts)
 

@@ -10,7 +10,7 @@ from sqlmodel import any_, col, or_, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from stumpup.bulk_statements import build_bulk_insert
+from stumpup.bulk_statements import insert_rows
 from stumpup.events.publishing import publish_events
 from stumpup.events.schemas import SquadChangedEvent
 from stumpup.fixtures.models import Fixture
@@ -155,9 +155,11 @@ async def _log_reminders(
         }
         for recipient in recipients
     ]
-    statement = build_bulk_insert(Reminder, rows, created_at=now, sent_at=now)
-    result = await db_session.exec(statement.returning(col(Reminder.attendee_id), col(Reminder.id)))
-    return {row.attendee_id: row.id for row in result}
+    shared_values = {"created_at": now, "sent_at": now}
+    result = await insert_rows(
+        db_session, Reminder, rows, shared_values, returned_names=("attendee_id", "id")
+    )
+    return {row["attendee_id"]: row["id"] for row in result}
 
 
 def _build_notification(recipient: Recipient, reminder_id: int) -> NewNotification:

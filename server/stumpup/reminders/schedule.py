@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from stumpup.bulk_statements import build_bulk_update
+from stumpup.bulk_statements import update_rows
 from stumpup.fixtures.models import Fixture
 from stumpup.squads.models import Squad
 
@@ -54,7 +54,7 @@ async def save_next_reminder_times(
         for fixture_id, next_reminder_at in times_by_fixture_id.items()
     ]
     if rows:
-        await db_session.exec(build_bulk_update(Fixture, rows))
+        await update_rows(db_session, Fixture, rows)
 
 
 async def reschedule_squad_reminders(db_session: AsyncSession, squad: Squad, now: datetime) -> None:

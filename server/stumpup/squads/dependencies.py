@@ -28,7 +28,7 @@ class SquadAccess:
         return self.squad.get_role(self.membership.user_id)
 
 
-def match_active_membership(user_id: UUID) -> ColumnElement[bool]:
+def match_active_membership(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     """Return the condition that joins `Squad` to the active membership of `user_id`."""
     return and_(
         Membership.squad_id == Squad.id,

@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Container
+from functools import lru_cache
 from itertools import chain, count
 
 MAX_REFERENCE_LENGTH = 18
@@ -28,8 +29,14 @@ def generate_reference_suffix(display_name: str, used_suffixes: Container[str]) 
     )
 
 
+# A ledger builds one reference per row from the same hint.
+@lru_cache
+def _normalise_hint(reference_hint: str) -> str:
+    return " ".join(_split_reference_words(reference_hint))
+
+
 def build_reference(reference_hint: str, suffix: str) -> str:
     """Join both parts in at most 18 characters, truncating `reference_hint` if necessary."""
     max_hint_length = MAX_REFERENCE_LENGTH - len(suffix) - 1
-    hint = " ".join(_split_reference_words(reference_hint))[:max_hint_length].strip()
+    hint = _normalise_hint(reference_hint)[:max_hint_length].strip()
     return f"{hint} {suffix}".strip()

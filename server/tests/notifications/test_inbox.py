@@ -5,6 +5,7 @@ from stumpup.notifications.inbox import PAGE_SIZE
 from stumpup.notifications.models import Notification
 from stumpup.schemas import serialize_timestamp
 from tests.delivery_helpers import commit_call
+from tests.recorders import count_queries
 
 
 @pytest.fixture
@@ -119,3 +120,11 @@ async def test_id_beyond_integer_range_is_refused(player_client):
 
 async def test_inbox_requires_session(anonymous_client):
     assert (await anonymous_client.get("/notifications")).status_code == 401
+
+
+async def test_query_count_does_not_grow_with_the_inbox(player_client, engine, create_invitations):
+    initial_count = await count_queries(player_client, "/notifications", engine)
+
+    await create_invitations(3)
+
+    assert await count_queries(player_client, "/notifications", engine) == initial_count
