@@ -18,11 +18,12 @@ router = APIRouter(
     responses={"4XX": {"model": ErrorResponse}},
     generate_unique_id_function=lambda route: route.name,
 )
+# Routes are matched in order, so those that live updates refetch come first.
+router.include_router(ledger_router)
+router.include_router(fixtures_router)
+router.include_router(squads_router)
 router.include_router(auth_router)
 router.include_router(users_router)
-router.include_router(squads_router)
-router.include_router(fixtures_router)
-router.include_router(ledger_router)
 router.include_router(reminders_router)
 router.include_router(notifications_router)
 router.include_router(events_router)
