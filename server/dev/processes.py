@@ -12,7 +12,13 @@ from pathlib import Path
 from stumpup.settings import SmtpSettings
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
-UVICORN_ARGUMENTS = ("-m", "uvicorn", "stumpup.main:app", "--host", "127.0.0.1", "--port", "0")
+UVICORN_ARGUMENTS = (
+    "-m",
+    "uvicorn",
+    "--host=127.0.0.1",
+    "--port=0",
+    "--ws-per-message-deflate=false",
+)
 ADDRESS_PATTERN = re.compile(r"Uvicorn running on http://(\S+) ")
 STARTUP_TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.05
@@ -63,7 +69,7 @@ async def _wait_for_address(process: asyncio.subprocess.Process, log_path: Path)
 
 @asynccontextmanager
 async def run_server_process(
-    environment: Mapping[str, str], log_path: Path
+    environment: Mapping[str, str], log_path: Path, app_path: str = "stumpup.main:app"
 ) -> AsyncIterator[ServerProcess]:
     """Yield a server that listens on a free port and writes its output to `log_path`.
 
@@ -73,6 +79,7 @@ async def run_server_process(
         process = await asyncio.create_subprocess_exec(
             sys.executable,
             *UVICORN_ARGUMENTS,
+            app_path,
             cwd=SERVER_DIRECTORY,
             env=environment,
             stdout=exit_stack.enter_context(await asyncio.to_thread(log_path.open, "wb")),
