@@ -1,5 +1,5 @@
 import type { BalanceRow, PlayerBalance } from './contracts';
-import { getChargePence, getMarkPaidPence, getPaidPence, sumPence } from './ledger';
+import { getMarkPaidPence, getPaidPence, sumPence } from './ledger';
 
 export function selectOwedRows(balance: PlayerBalance): BalanceRow[] {
   return balance.rows.filter(row => row.owedPence > 0);
@@ -21,12 +21,6 @@ export function sumMarkPaidPence(rows: BalanceRow[]): number {
 export function buildPaidRow(row: BalanceRow): BalanceRow {
   const paymentAmountPence = getMarkPaidPence({ feePence: row.feePence }, row);
   return { ...row, payment: 'paid', paymentAmountPence, owedPence: 0 };
-}
-
-/** A row that is still charged gets back only its overpayment, so it stays paid, at the fee. */
-export function getPaymentAfterRefund(row: BalanceRow): 'paid' | 'unpaid' {
-  const chargePence = getChargePence({ feePence: row.feePence, status: row.fixtureStatus }, row);
-  return chargePence > 0 ? 'paid' : 'unpaid';
 }
 
 /** Returns each row once, oldest fixture first. Of two rows with one id, the later is kept. */

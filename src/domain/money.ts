@@ -1,4 +1,4 @@
-export const MAX_FEE_PENCE = 100_000;
+const MAX_FEE_PENCE = 100_000;
 
 export type FeeError = 'required' | 'notANumber' | 'negative' | 'tooManyDecimals' | 'tooHigh';
 

@@ -14,13 +14,18 @@ export const OPERATION_PAYMENTS = {
 
 export type PaymentOperation = keyof typeof OPERATION_PAYMENTS;
 
+/** A row that is still charged gets back only its overpayment. */
+export function getRefundOperation(fixture: FeeTerms, attendee: Attendee): PaymentOperation {
+  return getChargePence(fixture, attendee) > 0 ? 'markExcessRefunded' : 'markRefunded';
+}
+
 /** Returns the operation that settles the row's debt, claim or refund, or null if it has none. */
 export function getSettlingOperation(
   fixture: FeeTerms,
   attendee: Attendee,
 ): PaymentOperation | null {
   if (attendee.refundDuePence > 0) {
-    return getChargePence(fixture, attendee) > 0 ? 'markExcessRefunded' : 'markRefunded';
+    return getRefundOperation(fixture, attendee);
   }
   return attendee.owedPence > 0 || attendee.payment === 'claimed' ? 'markPaid' : null;
 }

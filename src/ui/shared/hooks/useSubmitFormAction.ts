@@ -7,7 +7,7 @@ import { ApiError } from '@data/api/errors';
 import { describeError } from '@ui/shared/format/errors';
 
 /** Shows each of the server's field errors on the field of that name, and any other at the root. */
-export function showFormError<Input extends FieldValues, Output>(
+function showFormError<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   error: unknown,
 ): void {

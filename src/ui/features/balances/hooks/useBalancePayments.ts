@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { getPaymentAfterRefund, sumMarkPaidPence } from '@domain/balances';
+import { sumMarkPaidPence } from '@domain/balances';
 import type { BalanceRow, PlayerBalance } from '@domain/contracts';
 import { formatPence } from '@domain/money';
+import { getRefundOperation, OPERATION_PAYMENTS } from '@domain/paymentOperations';
 import { type PaymentRow, usePaymentChanges } from '@ui/features/ledger/hooks/usePaymentChanges';
 
 type BalancePayments = {
@@ -32,7 +33,8 @@ export function useBalancePayments(squadId: string, { name }: PlayerBalance): Ba
     },
     markRefunded: row => {
       const message = t('balances.markedRefunded', { name });
-      setPayments([buildPaymentRow(row)], getPaymentAfterRefund(row), message);
+      const operation = getRefundOperation({ ...row, status: row.fixtureStatus }, row);
+      setPayments([buildPaymentRow(row)], OPERATION_PAYMENTS[operation], message);
     },
   };
 }
