@@ -1,5 +1,4 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,6 +30,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 export function SquadScreen({ route }: ScreenProps<'Squad'>): ReactNode {
   const { t } = useTranslation();
   const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(false);
+  const [focusedTab, setFocusedTab] = useState(route.params.screen);
   const squadQuery = useSquad(route.params.squadId);
   const squad = squadQuery.data;
 
@@ -47,8 +47,7 @@ export function SquadScreen({ route }: ScreenProps<'Squad'>): ReactNode {
   }
 
   const isOrganiser = squad.role === 'organiser';
-  // The Members tab has an Invite button of its own.
-  const hasInviteAction = isOrganiser && getFocusedRouteNameFromRoute(route) !== 'Members';
+  const hasInviteAction = isOrganiser && focusedTab === 'Fixtures';
   const inviteAction: IconButtonProps = {
     icon: 'account-plus-outline',
     label: t('squad.invite'),
@@ -58,7 +57,12 @@ export function SquadScreen({ route }: ScreenProps<'Squad'>): ReactNode {
     <Screen title={squad.name} action={hasInviteAction ? inviteAction : undefined}>
       <SquadContext value={squad}>
         <OpenInviteSheetContext value={inviteAction.onPress}>
-          <Tabs.Navigator backBehavior="none" screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
+          <Tabs.Navigator
+            backBehavior="none"
+            screenOptions={TAB_OPTIONS}
+            tabBar={renderTabBar}
+            screenListeners={tab => ({ focus: () => setFocusedTab(tab.route.name) })}
+          >
             <Tabs.Screen name="Fixtures" component={FixturesTab} />
             <Tabs.Screen name="Members" component={MembersTab} />
             <Tabs.Screen name="Settings" component={SettingsTab} />

@@ -37,15 +37,17 @@ export function ListRow({
     <>
       {leading}
       <Row isFlexible>
-        <Column isFlexible>
-          <Text variant="label">{title}</Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
-        </Column>
-        {trailing}
+        <Row isFlexible canWrap style={styles.textsAndTrailing}>
+          <Column style={styles.texts}>
+            <Text variant="label">{title}</Text>
+            {subtitle !== undefined && (
+              <Text variant="caption" color="textSecondary">
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {trailing}
+        </Row>
         {hasChevron && <Icon name="chevron-right" color="iconMuted" />}
       </Row>
     </>
@@ -67,6 +69,9 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14 },
+  textsAndTrailing: { rowGap: spacing.xs },
+  // `trailing` wraps below the texts if it would leave them less than this width.
+  texts: { flexGrow: 1, flexBasis: 90 },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Column } from '../layout/Flex';
+import { spacing } from '@ui/shared/theme';
+
+import { Column, Row } from '../layout/Flex';
 import { Button } from '../primitives/Button';
 import { CentredHeading } from '../primitives/CentredHeading';
 import type { IconName } from '../primitives/Icon';
@@ -42,10 +45,12 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} label={title} onClose={onClose}>
-      <Column align="center">
-        <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} size={56} />
+      <Column gap="md" style={styles.header}>
+        <Row justify="center">
+          <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} size={56} />
+        </Row>
+        <CentredHeading title={title} message={message} />
       </Column>
-      <CentredHeading title={title} message={message} />
       {children}
       <ErrorNotice error={error} />
       <Button
@@ -58,3 +63,7 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { padding: spacing.sm, paddingTop: spacing.xs },
+});

@@ -6,8 +6,13 @@ import { useScaledWidth } from '@ui/shared/hooks/useScaledWidth';
 import { Column, Row } from '../layout/Flex';
 import { Text } from '../primitives/Text';
 
-/** The screen width that one character of the `title` variant needs, including its share of gaps. */
-const SCREEN_WIDTH_PER_CHARACTER = 18.5;
+/** Returns the largest variant in which the amounts fit on one line with clear gaps. */
+function selectVariant(screenWidthPerCharacter: number): 'title' | 'heading' | 'label' {
+  if (screenWidthPerCharacter >= 20) {
+    return 'title';
+  }
+  return screenWidthPerCharacter >= 15 ? 'heading' : 'label';
+}
 
 type AmountSummaryProps = { amounts: { label: string; amountPence: number }[] };
 
@@ -15,7 +20,7 @@ type AmountSummaryProps = { amounts: { label: string; amountPence: number }[] };
 export function AmountSummary({ amounts }: AmountSummaryProps): ReactNode {
   const screenWidth = useScaledWidth();
   const characterCount = amounts.map(({ amountPence }) => formatPence(amountPence)).join('').length;
-  const variant = characterCount * SCREEN_WIDTH_PER_CHARACTER > screenWidth ? 'heading' : 'title';
+  const variant = selectVariant(screenWidth / characterCount);
 
   return (
     <Row canWrap justify="space-between">
