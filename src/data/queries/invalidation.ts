@@ -4,14 +4,31 @@ import type { ServerEvent } from '@data/api/events';
 
 import { queryKeys } from './keys';
 
+function listFixtureChangeFilters(squadId: string, fixtureId: string): QueryFilters[] {
+  return [
+    { queryKey: queryKeys.fixture(fixtureId) },
+    { queryKey: queryKeys.squad(squadId), exact: true },
+    { queryKey: queryKeys.balances(squadId) },
+    { queryKey: queryKeys.fixtureList(squadId) },
+    { queryKey: queryKeys.squads },
+  ];
+}
+
+function listSquadChangeFilters(squadId: string): QueryFilters[] {
+  return [
+    { queryKey: queryKeys.allFixtures },
+    { queryKey: queryKeys.squad(squadId) },
+    { queryKey: queryKeys.squads },
+  ];
+}
+
 /** Matches what a change to one fixture affects or, with a null `fixtureId`, any squad change. */
 export function getAffectedQueries(squadId: string, fixtureId: string | null): QueryFilters {
-  const prefixes = [
-    queryKeys.squads,
-    queryKeys.squad(squadId),
-    fixtureId === null ? queryKeys.allFixtures : queryKeys.fixture(fixtureId),
-  ];
-  return { predicate: query => prefixes.some(queryKey => matchQuery({ queryKey }, query)) };
+  const filtersList =
+    fixtureId === null
+      ? listSquadChangeFilters(squadId)
+      : listFixtureChangeFilters(squadId, fixtureId);
+  return { predicate: query => filtersList.some(filters => matchQuery(filters, query)) };
 }
 
 function getEventFilters(event: ServerEvent): QueryFilters {
