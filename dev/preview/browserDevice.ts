@@ -40,7 +40,8 @@ export async function openBrowserDatabase(): Promise<Database> {
   const storedFile = localStorage.getItem(DATABASE_KEY) ?? '';
   const connection = new sqlJs.Database(Uint8Array.from(storedFile, byte => byte.charCodeAt(0)));
   return createFakeDatabase(connection, () => {
-    const characters = Array.from(connection.export(), byte => String.fromCharCode(byte));
-    localStorage.setItem(DATABASE_KEY, characters.join(''));
+    // Each byte becomes one UTF-16 code unit.
+    const codeUnits = new Uint16Array(connection.export());
+    localStorage.setItem(DATABASE_KEY, new TextDecoder('utf-16le').decode(codeUnits));
   });
 }
