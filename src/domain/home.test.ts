@@ -1,6 +1,12 @@
 import { buildAttendee, buildFixture, buildSquad, NOW } from '@dev/testing/builders';
 
-import { findFixtureToPay, isAwaitingReply, sortByNextKickoff, sumOwnClaims } from './home';
+import {
+  findFixtureToPay,
+  isAwaitingReply,
+  selectHeroSquad,
+  sortByNextKickoff,
+  sumOwnClaims,
+} from './home';
 
 describe('sortByNextKickoff', () => {
   it('orders squads by kick-off, and those without a fixture last', () => {
@@ -64,4 +70,13 @@ describe('sumOwnClaims', () => {
 
     expect(sumOwnClaims(fixtures)).toBe(450);
   });
+});
+
+it.each([
+  [500, 'later'],
+  [0, 'sooner'],
+])('with %d pence owed to only the later squad, selects the %s one', (owedPence, expectedId) => {
+  const squads = [buildSquad({ id: 'sooner' }), buildSquad({ id: 'later', owedPence })];
+
+  expect(selectHeroSquad(squads).id).toBe(expectedId);
 });

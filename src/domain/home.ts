@@ -8,6 +8,11 @@ export function sortByNextKickoff(squads: Squad[]): Squad[] {
   return [...squads].sort((first, second) => getKickoffAt(first) - getKickoffAt(second));
 }
 
+/** Returns the first of `sortedSquads` that is owed money or, if none is, the first. */
+export function selectHeroSquad(sortedSquads: Squad[]): Squad | undefined {
+  return sortedSquads.find(squad => squad.owedPence > 0) ?? sortedSquads[0];
+}
+
 /** Returns whether the user has not answered `fixture` and could still answer "in". */
 export function isAwaitingReply(fixture: FixtureSummary, now: number): boolean {
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NewSquad, Squad } from '@domain/contracts';
-import { sortByNextKickoff } from '@domain/home';
+import { selectHeroSquad, sortByNextKickoff } from '@domain/home';
 import { Column, ListSkeleton, Section, Skeleton } from '@ui/shared/components';
 
 import { OrganiserSquadCard } from './OrganiserSquadCard';
@@ -15,7 +15,9 @@ type SquadSectionsProps = { squads: Squad[]; unsyncedSquads: NewSquad[] };
 export function SquadSections({ squads, unsyncedSquads }: SquadSectionsProps): ReactNode {
   const { t } = useTranslation();
   const sortedSquads = sortByNextKickoff(squads);
-  const [heroSquad, ...organisedSquads] = sortedSquads.filter(({ role }) => role === 'organiser');
+  const organisedSquads = sortedSquads.filter(({ role }) => role === 'organiser');
+  const heroSquad = selectHeroSquad(organisedSquads);
+  const otherOrganisedSquads = organisedSquads.filter(squad => squad !== heroSquad);
   const playedSquads = sortedSquads.filter(({ role }) => role === 'player');
 
   return (
@@ -23,7 +25,7 @@ export function SquadSections({ squads, unsyncedSquads }: SquadSectionsProps): R
       {(heroSquad || unsyncedSquads.length > 0) && (
         <Section title={t('home.organisedSquads')}>
           {heroSquad && <SquadHeroCard squad={heroSquad} />}
-          {organisedSquads.map(squad => (
+          {otherOrganisedSquads.map(squad => (
             <OrganiserSquadCard key={squad.id} squad={squad} />
           ))}
           {unsyncedSquads.map(squad => (
