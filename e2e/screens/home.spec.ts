@@ -47,6 +47,15 @@ test('Home with squads in both roles', async ({ server, openApp }) => {
   await checkScreen(page, 'home-squads');
 });
 
+test('Home of a player who organises no squad', async ({ server, openApp }) => {
+  const { players } = await createScenario(server, { players: SAMPLE_PLAYERS.slice(0, 3) });
+
+  const page = await openApp(players[0]);
+
+  await expect(page.getByText('You owe £5.00')).toBeVisible();
+  await checkScreen(page, 'home-player');
+});
+
 test('Home with long names and large amounts', async ({ server, openApp }) => {
   const name = 'Wolverhampton Wanderers Walking Football';
   const feePence = 100_000;

@@ -10,18 +10,22 @@ import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 
 import { describePlayerBalance } from '../describeBalance';
 import { FixtureShortcut } from './FixtureShortcut';
+import { PlayerHeroCard } from './PlayerHeroCard';
 import { SquadCard } from './SquadCard';
 
-export function PlayerSquadCard({ squad }: { squad: Squad }): ReactNode {
+type PlayerSquadCardProps = { squad: Squad; isHero: boolean };
+
+export function PlayerSquadCard({ squad, isHero }: PlayerSquadCardProps): ReactNode {
   const { t } = useTranslation();
   const now = useCurrentTime();
   const { nextFixture } = squad;
   // `squad` holds only the total debt, which is usually for a fixture already played.
   const fixtures = useFixtureList(squad.id).data ?? (nextFixture ? [nextFixture] : []);
   const fixtureToPay = findFixtureToPay(fixtures);
+  const CardComponent = isHero ? PlayerHeroCard : SquadCard;
 
   return (
-    <SquadCard
+    <CardComponent
       squad={squad}
       balance={describePlayerBalance(squad.owedPence, sumOwnClaims(fixtures))}
     >
@@ -44,6 +48,6 @@ export function PlayerSquadCard({ squad }: { squad: Squad }): ReactNode {
           actionLabel={t('home.pay')}
         />
       )}
-    </SquadCard>
+    </CardComponent>
   );
 }

@@ -43,7 +43,7 @@ function SquadSummary({ squad, subtitle, children }: SquadSummaryProps): ReactNo
   );
 }
 
-type SquadCardProps = {
+export type SquadCardProps = {
   squad: Squad;
   balance: BadgeProps;
   /** The `FixtureShortcut` rows below the summary. */

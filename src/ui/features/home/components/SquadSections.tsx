@@ -5,10 +5,10 @@ import type { NewSquad, Squad } from '@domain/contracts';
 import { selectHeroSquad, sortByNextKickoff } from '@domain/home';
 import { Column, ListSkeleton, Section, Skeleton } from '@ui/shared/components';
 
+import { OrganiserHeroCard } from './OrganiserHeroCard';
 import { OrganiserSquadCard } from './OrganiserSquadCard';
 import { PlayerSquadCard } from './PlayerSquadCard';
 import { UnsyncedSquadCard } from './SquadCard';
-import { SquadHeroCard } from './SquadHeroCard';
 
 type SquadSectionsProps = { squads: Squad[]; unsyncedSquads: NewSquad[] };
 
@@ -24,7 +24,7 @@ export function SquadSections({ squads, unsyncedSquads }: SquadSectionsProps): R
     <Column gap="lg">
       {(heroSquad || unsyncedSquads.length > 0) && (
         <Section title={t('home.organisedSquads')}>
-          {heroSquad && <SquadHeroCard squad={heroSquad} />}
+          {heroSquad && <OrganiserHeroCard squad={heroSquad} />}
           {otherOrganisedSquads.map(squad => (
             <OrganiserSquadCard key={squad.id} squad={squad} />
           ))}
@@ -35,8 +35,8 @@ export function SquadSections({ squads, unsyncedSquads }: SquadSectionsProps): R
       )}
       {playedSquads.length > 0 && (
         <Section title={t('home.playedSquads')}>
-          {playedSquads.map(squad => (
-            <PlayerSquadCard key={squad.id} squad={squad} />
+          {playedSquads.map((squad, index) => (
+            <PlayerSquadCard key={squad.id} squad={squad} isHero={!heroSquad && index === 0} />
           ))}
         </Section>
       )}

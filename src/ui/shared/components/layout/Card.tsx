@@ -10,16 +10,18 @@ export function Card({ style, ...props }: ViewProps): ReactNode {
 
 /** An unpadded card with a divider between its direct children. */
 export function CardList({ children, style, ...props }: ViewProps): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) {
+    return null;
+  }
   return (
     <View style={[styles.card, style]} {...props}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((child, index) => (
-          <View key={child.key}>
-            {index > 0 && <Divider />}
-            {child}
-          </View>
-        ))}
+      {rows.map((child, index) => (
+        <View key={child.key}>
+          {index > 0 && <Divider />}
+          {child}
+        </View>
+      ))}
     </View>
   );
 }

@@ -31,7 +31,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isFocused && <StatusBar barStyle={headerStyle ? 'light-content' : 'dark-content'} />}
-      <View style={{ paddingTop: insets.top, backgroundColor }}>
+      <View style={[styles.header, { paddingTop: insets.top, backgroundColor }]}>
         {headerStyle && (
           <PitchMarkings
             sport={headerStyle.sport}
@@ -48,4 +48,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  // The overlap prevents a hairline above `ScreenHero` at a fractional pixel density.
+  header: { marginBottom: -1 },
 });

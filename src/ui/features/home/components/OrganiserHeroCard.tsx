@@ -4,45 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Squad } from '@domain/contracts';
 import { formatPence } from '@domain/money';
-import {
-  Badge,
-  Column,
-  HeroCard,
-  Icon,
-  IconTile,
-  Row,
-  Text,
-  Touchable,
-} from '@ui/shared/components';
-import { getSportStyle } from '@ui/shared/theme/sports';
+import { Badge, Column, HeroCard, Row, Text, Touchable } from '@ui/shared/components';
 
 import { NextFixtureInset, NoFixtureInset } from './FixtureInset';
 import { SquadSyncBadge } from './SquadSyncBadge';
-
-function SquadTitle({ squad }: { squad: Squad }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const subtitle = t('home.sportAndMembers', { sport: squad.sport, count: squad.memberCount });
-  return (
-    <Touchable
-      label={`${squad.name}, ${subtitle}`}
-      onPress={() => navigation.navigate('Squad', { squadId: squad.id, screen: 'Fixtures' })}
-    >
-      <Row gap="md">
-        <IconTile icon={getSportStyle(squad.sport).icon} tone="onHeader" />
-        <Column isFlexible>
-          <Text variant="heading" color="onHeader" numberOfLines={2}>
-            {squad.name}
-          </Text>
-          <Text variant="caption" color="onHeaderSecondary" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        </Column>
-        <Icon name="chevron-right" color="onHeaderSecondary" />
-      </Row>
-    </Touchable>
-  );
-}
+import { SquadTitle } from './SquadTitle';
 
 function AmountOwed({ squad }: { squad: Squad }): ReactNode {
   const { t } = useTranslation();
@@ -71,7 +37,7 @@ function AmountOwed({ squad }: { squad: Squad }): ReactNode {
   );
 }
 
-export function SquadHeroCard({ squad }: { squad: Squad }): ReactNode {
+export function OrganiserHeroCard({ squad }: { squad: Squad }): ReactNode {
   return (
     <HeroCard sport={squad.sport}>
       <SquadTitle squad={squad} />
