@@ -27,5 +27,11 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
+  // Payment details that were on screen when access ended become inactive only on unmounting.
+  queryCache.subscribe(({ type }) => {
+    if (type === 'observerRemoved') {
+      deleteRevokedPaymentInstructions(queryClient);
+    }
+  });
   return queryClient;
 }
