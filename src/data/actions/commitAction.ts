@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { getAffectedQueries } from '@data/queries/invalidation';
+import { getActionFilters } from '@data/queries/invalidation';
 import { queryKeys } from '@data/queries/keys';
 import type { Balances, Fixture, Ledger, Squad } from '@domain/contracts';
 
@@ -12,7 +12,7 @@ import type { PendingAction } from './types';
 
 /**
  * Writes the effect of a sent action to the cache, so that the screen does not change when the
- * action leaves the queue, and then refetches what it affects.
+ * action leaves the queue.
  */
 export async function commitAction(
   queryClient: QueryClient,
@@ -20,13 +20,10 @@ export async function commitAction(
 ): Promise<void> {
   const { action } = pendingAction;
   if (!('squadId' in action)) {
-    queryClient.invalidateQueries();
     return;
   }
-  const fixtureId = 'fixtureId' in action ? action.fixtureId : null;
-  const affectedQueries = getAffectedQueries(action.squadId, fixtureId);
   // A response that is still in flight may predate the action.
-  await queryClient.cancelQueries(affectedQueries);
+  await queryClient.cancelQueries(getActionFilters(action));
 
   queryClient.setQueryData<Squad>(
     queryKeys.squad(action.squadId),
@@ -36,16 +33,15 @@ export async function commitAction(
     queryKeys.balances(action.squadId),
     balances => balances && applyActionsToBalances(balances, [pendingAction]),
   );
-  if (fixtureId !== null) {
+  if ('fixtureId' in action) {
     const updatedFixture = queryClient.setQueryData<Fixture>(
-      queryKeys.fixture(fixtureId),
+      queryKeys.fixture(action.fixtureId),
       fixture => fixture && applyActionsToFixture(fixture, [pendingAction]),
     );
     queryClient.setQueryData<Ledger>(
-      queryKeys.ledger(fixtureId),
+      queryKeys.ledger(action.fixtureId),
       ledger =>
         ledger && updatedFixture && applyActionsToLedger(ledger, updatedFixture, [pendingAction]),
     );
   }
-  queryClient.invalidateQueries(affectedQueries);
 }

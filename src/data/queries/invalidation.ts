@@ -1,5 +1,6 @@
-import { matchQuery, type QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { matchQuery, type QueryFilters } from '@tanstack/react-query';
 
+import type { Action } from '@data/actions/types';
 import type { ServerEvent } from '@data/api/events';
 
 import { queryKeys } from './keys';
@@ -31,7 +32,7 @@ export function getAffectedQueries(squadId: string, fixtureId: string | null): Q
   return { predicate: query => filtersList.some(filters => matchQuery(filters, query)) };
 }
 
-function getEventFilters(event: ServerEvent): QueryFilters {
+export function getEventFilters(event: ServerEvent): QueryFilters {
   switch (event.type) {
     // Any number of events may have been missed before the socket connected.
     case 'ready':
@@ -43,12 +44,9 @@ function getEventFilters(event: ServerEvent): QueryFilters {
   }
 }
 
-export async function invalidateForEvent(
-  queryClient: QueryClient,
-  event: ServerEvent,
-): Promise<void> {
-  const filters = getEventFilters(event);
-  // Invalidation alone does not restart a first fetch, whose response may predate `event`.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+export function getActionFilters(action: Action): QueryFilters {
+  if (!('squadId' in action)) {
+    return {};
+  }
+  return getAffectedQueries(action.squadId, 'fixtureId' in action ? action.fixtureId : null);
 }

@@ -5,8 +5,9 @@ import { commitAction } from '@data/actions/commitAction';
 import { sendAction } from '@data/actions/sendAction';
 import { type ApiClient, createApiClient } from '@data/api/client';
 import { subscribeToServerEvents } from '@data/api/events';
-import { invalidateForEvent } from '@data/queries/invalidation';
+import { getActionFilters, getEventFilters } from '@data/queries/invalidation';
 import { createQueryClient } from '@data/queries/queryClient';
+import { createRefreshScheduler } from '@data/queries/refreshScheduler';
 import { persistQueryCache } from '@data/storage/queryCache';
 import type { Credentials, User } from '@domain/contracts';
 import type { PlatformServices } from '@platform/types';
@@ -35,6 +36,7 @@ export async function openUserSession(
   });
 
   const queryClient = createQueryClient();
+  const scheduleRefresh = createRefreshScheduler(queryClient);
   const stopPersisting = await persistQueryCache(queryClient, database);
 
   const actionQueue = new ActionQueue({
@@ -43,6 +45,7 @@ export async function openUserSession(
     sendAction: async pendingAction => {
       const result = await sendAction(api, queryClient, pendingAction.action);
       await commitAction(queryClient, pendingAction);
+      scheduleRefresh(getActionFilters(pendingAction.action));
       return result;
     },
   });
@@ -52,7 +55,7 @@ export async function openUserSession(
     apiBaseUrl,
     token,
     onEvent: event => {
-      invalidateForEvent(queryClient, event);
+      scheduleRefresh(getEventFilters(event));
       if (event.type === 'ready') {
         actionQueue.sendPendingActions();
       }
