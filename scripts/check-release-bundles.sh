@@ -12,11 +12,13 @@ exit_with_error() {
   exit 1
 }
 
-get_hermes_compiler_path() {
+run_hermes_compiler() {
+  local binary_directory=node_modules/hermes-compiler/hermesc
   case "$(uname -sm)" in
-    Darwin*) echo node_modules/hermes-compiler/hermesc/osx-bin/hermesc ;;
-    "Linux x86_64") echo node_modules/hermes-compiler/hermesc/linux64-bin/hermesc ;;
-    *) exit_with_error "hermes-compiler has no binary for host=$(uname -sm)" ;;
+    Darwin*) "$binary_directory/osx-bin/hermesc" "$@" ;;
+    "Linux x86_64") "$binary_directory/linux64-bin/hermesc" "$@" ;;
+    # The package has no Linux binary for other architectures.
+    *) qemu-x86_64 "$binary_directory/linux64-bin/hermesc" "$@" ;;
   esac
 }
 
@@ -34,7 +36,7 @@ check_bundle() {
   local platform=$1
   local bundle_path=$OUTPUT_DIRECTORY/$platform.js
   local bytecode_path=$OUTPUT_DIRECTORY/$platform.hbc
-  local dev_sources compiler_path byte_count
+  local dev_sources byte_count
 
   npx react-native bundle --platform "$platform" --entry-file index.js --dev false --minify false \
     --bundle-output "$bundle_path" --sourcemap-output "$bundle_path.map" \
@@ -45,8 +47,7 @@ check_bundle() {
     exit_with_error "$bundle_path contains development files: $dev_sources"
   fi
 
-  compiler_path=$(get_hermes_compiler_path)
-  "$compiler_path" -emit-binary -O -w -output-source-map -out "$bytecode_path" "$bundle_path"
+  run_hermes_compiler -emit-binary -O -w -output-source-map -out "$bytecode_path" "$bundle_path"
   byte_count=$(($(wc -c <"$bytecode_path")))
   if ((byte_count > MAX_BYTECODE_BYTES)); then
     exit_with_error "$bytecode_path has $byte_count bytes, above MAX_BYTECODE_BYTES=$MAX_BYTECODE_BYTES"
