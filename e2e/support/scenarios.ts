@@ -17,7 +17,7 @@ export const KICKOFF_TIME = Date.parse('2027-01-14T19:00Z');
 
 type PlayerSetup = { name: string; availability?: Availability; payment?: PaymentState };
 
-/** The players of the design's ledger: 9 in, of whom 4 have paid and 2 have claimed. */
+/** Ten players: 9 in, of whom 4 have paid and 2 have claimed. */
 export const SAMPLE_PLAYERS: PlayerSetup[] = [
   { name: 'Dan Hughes', availability: 'in' },
   { name: 'Ben Carter', availability: 'in', payment: 'paid' },
