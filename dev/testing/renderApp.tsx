@@ -1,4 +1,4 @@
-import { renderAsync } from '@testing-library/react-native';
+import { configure, renderAsync } from '@testing-library/react-native';
 
 import { saveCredentials } from '@data/session/credentials';
 import { App } from '@ui/app/App';
@@ -7,6 +7,9 @@ import type { DeviceState } from '../fakes/device';
 import { buildUser } from './builders';
 import { type FakeServer, installFakeServer } from './fakeServer';
 import { createTestDevice, type TestDevice } from './testDevice';
+
+// A screen's first render can transform lazily loaded modules, which exceeds the default 1 s.
+configure({ asyncUtilTimeout: 30_000 });
 
 type RenderOptions = {
   routes?: FakeServer['routes'];

@@ -13,7 +13,7 @@ it('opens the fixture of the link that launched the app', async () => {
 
   await renderApp({ routes: FIXTURE_ROUTES, deviceState });
 
-  expect(await screen.findByRole('heading', { name: 'Today, 19:00' })).toBeVisible();
+  expect(await screen.findByLabelText('Expected £5.00')).toBeVisible();
 });
 
 it('opens the fixture of a push that is tapped while the app is running', async () => {
@@ -24,7 +24,7 @@ it('opens the fixture of a push that is tapped while the app is running', async 
     device.linkListeners.forEach(listener => listener('stumpup://f/fixture-1')),
   );
 
-  expect(await screen.findByRole('heading', { name: 'Today, 19:00' })).toBeVisible();
+  expect(await screen.findByLabelText('Expected £5.00')).toBeVisible();
 });
 
 it('recovers from a crash with Try again', async () => {

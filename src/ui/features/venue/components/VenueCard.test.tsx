@@ -48,8 +48,8 @@ describe('VenueCard', () => {
     expect(await screen.findByText(/Couldn't add this fixture/)).toBeOnTheScreen();
   });
 
-  it('omits Add to calendar for a cancelled fixture', async () => {
-    await renderFixture({ status: 'cancelled' });
+  it('omits Add to calendar for a completed fixture', async () => {
+    await renderFixture({ status: 'completed' });
 
     expect(screen.queryByText('Add to calendar')).toBeNull();
   });
