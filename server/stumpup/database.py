@@ -3,9 +3,11 @@
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import BigInteger, Column, Enum, Identity
+from sqlalchemy import BigInteger, Column, Enum, Identity, event
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlalchemy.orm.util import identity_key
+from sqlalchemy.pool import ConnectionPoolEntry
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,8 +21,15 @@ SQLModel.metadata.naming_convention = {
 }
 
 
+def _reject_closed_connection(connection_record: ConnectionPoolEntry, **_: object) -> None:
+    """Make the pool replace a connection closed while idle, without `pool_pre_ping`'s query."""
+    driver_connection = connection_record.driver_connection
+    if driver_connection is not None and driver_connection.is_closed():
+        raise DisconnectionError
+
+
 def create_engine(database_url: str) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         # asyncpg parses libpq options such as `sslmode`, which SQLAlchemy's URL would not pass on.
         connect_args={"dsn": database_url},
@@ -29,6 +38,8 @@ def create_engine(database_url: str) -> AsyncEngine:
         # Keeps tokens and bank details out of logged SQL errors.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection, named=True)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -95,8 +95,7 @@ def unreachable_database_context(context):
 
 
 @pytest.fixture
-async def terminate_database_connections(database_url, engine, session_factory):
-    """Depends on `session_factory`, so that the pool is replaced before the tables are emptied."""
+async def terminate_database_connections(database_url):
     connection = await asyncpg.connect(database_url)
     statement = """
         SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
@@ -105,7 +104,6 @@ async def terminate_database_connections(database_url, engine, session_factory):
     """
     yield lambda application_name="%": connection.execute(statement, application_name)
     await connection.close()
-    await engine.dispose()
 
 
 @pytest.fixture(scope="session")
