@@ -20,7 +20,16 @@ function restrictImports(directory, forbiddenModules) {
 }
 
 module.exports = [
-  { ignores: ['android', 'ios', 'server', 'build', 'src/domain/contracts/schema.ts'] },
+  {
+    ignores: [
+      'android',
+      'ios',
+      'server',
+      'build',
+      'test-results',
+      'src/domain/contracts/schema.ts',
+    ],
+  },
   ...reactNativeConfig,
   {
     plugins: { 'import-sort': importSort },
