@@ -24,24 +24,36 @@ const PATHS_BY_SCREEN = {
 };
 
 for (const [screenName, path] of Object.entries(PATHS_BY_SCREEN)) {
-  test(`${screenName} without data`, async ({ server, openApp }) => {
-    const page = await openApp(await server.createAccount('Alex Doyle'), path, { isOnline: false });
-    await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
-    await checkScreen(page, `fallback-${screenName}-offline`);
+  test.describe(`${screenName} without data`, () => {
+    let page;
 
-    let releaseResponses;
-    const responseGate = new Promise(resolve => (releaseResponses = resolve));
-    await page.route(API_ROUTE_PATTERN, async route => {
-      await responseGate;
-      await route.fulfill({ status: 500 });
+    test.beforeEach(async ({ server, openApp }) => {
+      page = await openApp(await server.createAccount('Alex Doyle'), path, { isOnline: false });
     });
-    await updateDeviceState(page, { isOnline: true });
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-    await checkScreen(page, `fallback-${screenName}-loading`);
 
-    releaseResponses();
-    await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-    await checkScreen(page, `fallback-${screenName}-error`);
+    test('while offline', async () => {
+      await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
+      await checkScreen(page, `fallback-${screenName}-offline`);
+    });
+
+    test('while loading', async () => {
+      // A handler that never responds leaves the request pending.
+      await page.route(API_ROUTE_PATTERN, () => {});
+
+      await updateDeviceState(page, { isOnline: true });
+
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+      await checkScreen(page, `fallback-${screenName}-loading`);
+    });
+
+    test('after a server error', async () => {
+      await page.route(API_ROUTE_PATTERN, route => route.fulfill({ status: 500 }));
+
+      await updateDeviceState(page, { isOnline: true });
+
+      await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+      await checkScreen(page, `fallback-${screenName}-error`);
+    });
   });
 }
 
